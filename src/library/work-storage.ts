@@ -1,0 +1,30 @@
+import type { FileSystem } from '@/services/file-system';
+
+/** Holds one directory per work, with its imported file and its artwork. */
+export const WORKS_PATH = 'works';
+/** Holds one directory per downloaded work. Excluded from backups. */
+export const DOWNLOADS_PATH = 'downloads';
+
+export function getWorkPath(workId: string): string {
+  return `${WORKS_PATH}/${workId}`;
+}
+
+export function getDownloadPath(workId: string): string {
+  return `${DOWNLOADS_PATH}/${workId}`;
+}
+
+/** Resolves a path that is relative to the document directory. */
+export function getDocumentUri(fileSystem: FileSystem, path: string): string {
+  return `${fileSystem.documentDirectoryUri}/${path}`;
+}
+
+/** The directory for anything that can be derived or fetched again. */
+export function getWorkCacheUri(fileSystem: FileSystem, workId: string): string {
+  return `${fileSystem.cacheDirectoryUri}/${getWorkPath(workId)}`;
+}
+
+export function removeWorkFiles(fileSystem: FileSystem, workId: string): void {
+  fileSystem.remove(getDocumentUri(fileSystem, getWorkPath(workId)));
+  fileSystem.remove(getDocumentUri(fileSystem, getDownloadPath(workId)));
+  fileSystem.remove(getWorkCacheUri(fileSystem, workId));
+}
