@@ -23,8 +23,20 @@ export function getWorkCacheUri(fileSystem: FileSystem, workId: string): string 
   return `${fileSystem.cacheDirectoryUri}/${getWorkPath(workId)}`;
 }
 
+/** The directories that hold one subdirectory per work id. */
+function getStorageRootUris(fileSystem: FileSystem): string[] {
+  return [
+    getDocumentUri(fileSystem, WORKS_PATH),
+    getDocumentUri(fileSystem, DOWNLOADS_PATH),
+    `${fileSystem.cacheDirectoryUri}/${WORKS_PATH}`,
+  ];
+}
+
+/** Returns the id of every work that has files, whether or not it is in the library. */
+export function listStoredWorkIds(fileSystem: FileSystem): Set<string> {
+  return new Set(getStorageRootUris(fileSystem).flatMap((uri) => fileSystem.listDirectory(uri)));
+}
+
 export function removeWorkFiles(fileSystem: FileSystem, workId: string): void {
-  fileSystem.remove(getDocumentUri(fileSystem, getWorkPath(workId)));
-  fileSystem.remove(getDocumentUri(fileSystem, getDownloadPath(workId)));
-  fileSystem.remove(getWorkCacheUri(fileSystem, workId));
+  for (const rootUri of getStorageRootUris(fileSystem)) fileSystem.remove(`${rootUri}/${workId}`);
 }
