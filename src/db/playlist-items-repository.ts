@@ -1,11 +1,113 @@
 import { and, between, eq, max, sql } from 'drizzle-orm';
 
 import type { PlaylistFileItem } from '@/formats/playlist/playlist-file';
-import type { PlaylistItem } from '@/playlists/playlist';
+import type { PlaylistEntry } from '@/playlists/playlist';
 
 import type { Database } from './database';
 import { playlistItems } from './tables/playlist-items';
 import { works } from './tables/works';
+
+const fileItemColumns = {
+  contentHash: playlistItems.contentHash,
+  title: playlistItems.title,
+  artist: playlistItems.artist,
+  address: playlistItems.address,
+};
+
+export function selectPlaylistEntries(database: Database, playlistId: string, limit = -1): PlaylistEntry[] {
+  return database
+    .select({ itemId: playlistItems.id, workId: works.id })
+    .from(playlistItems)
+    .leftJoin(works, eq(works.contentHash, playlistItems.contentHash))
+    .where(eq(playlistItems.playlistId, playlistId))
+    .orderBy(playlistItems.position)
+    .limit(limit)
+    .all();
+}
+
+export function selectPlaylistItem(database: Database, itemId: number): PlaylistFileItem | null {
+  return (
+    database.select(fileItemColumns).from(playlistItems).where(eq(playlistItems.id, itemId)).get() ?? null
+  );
+}
+
+export function selectPlaylistItems(database: Database, playlistId: string): PlaylistFileItem[] {
+  return database
+    .select(fileItemColumns)
+    .from(playlistItems)
+    .where(eq(playlistItems.playlistId, playlistId))
+    .orderBy(playlistItems.position)
+    .all();
+}
+
+export function selectPlaylistIdsByHash(database: Database, contentHash: string): string[] {
+  return database
+    .selectDistinct({ playlistId: playlistItems.playlistId })
+    .from(playlistItems)
+    .where(eq(playlistItems.contentHash, contentHash))
+    .all()
+    .map(({ playlistId }) => playlistId);
+}
+
+export function appendPlaylistItems(database: Database, playlistId: string, items: PlaylistFileItem[]): void {
+  const [{ lastPosition }] = database
+    .select({ lastPosition: max(playlistItems.position) })
+    .from(playlistItems)
+    .where(eq(playlistItems.playlistId, playlistId))
+    .all();
+  // One JSON parameter instead of six per item: SQLite allows 32,766 parameters in a statement.
+  database.run(sql`
+    insert into ${playlistItems} (playlist_id, position, content_hash, title, artist, address)
+    select ${playlistId}, ${(lastPosition ?? -1) + 1} + key,
+      value ->> 'contentHash', value ->> 'title', value ->> 'artist', value ->> 'address'
+    from json_each(${JSON.stringify(items)})
+  `);
+}
+
+function selectPositionAt(database: Database, playlistId: string, index: number): number {
+  const row = database
+    .select({ position: playlistItems.position })
+    .from(playlistItems)
+    .where(eq(playlistItems.playlistId, playlistId))
+    .orderBy(playlistItems.position)
+    .limit(1)
+    .offset(index)
+    .get();
+  if (!row || index < 0) throw new RangeError(`index ${index} is outside playlist ${playlistId}`);
+  return row.position;
+}
+
+/** Moves one item and shifts the items in between by one position. */
+export function movePlaylistItem(
+  database: Database,
+  playlistId: string,
+  fromIndex: number,
+  toIndex: number,
+): void {
+  const from = selectPositionAt(database, playlistId, fromIndex);
+  const to = selectPositionAt(database, playlistId, toIndex);
+  const { position } = playlistItems;
+  database
+    .update(playlistItems)
+    .set({
+      position: sql`case when ${position} = ${from} then ${to} else ${position} + ${from < to ? -1 : 1} end`,
+    })
+    .where(
+      and(
+        eq(playlistItems.playlistId, playlistId),
+        between(position, Math.min(from, to), Math.max(from, to)),
+      ),
+    )
+    .run();
+}
+
+export function deletePlaylistItem(database: Database, itemId: number): void {
+  database.delete(playlistItems).where(eq(playlistItems.id, itemId)).run();
+}
+
+export function deletePlaylistItems(database: Database, playlistId: string): void {
+  database.delete(playlistItems).where(eq(playlistItems.playlistId, playlistId)).run();
+}
 
 export function deletePlaylistItemsByHash(database: Database, contentHash: string): void {
   database.delete(playlistItems).where(eq(playlistItems.contentHash, contentHash)).run();

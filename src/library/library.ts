@@ -12,6 +12,7 @@ import {
 import type { FileSystem } from '@/services/file-system';
 import { createEmitter, type Unsubscribe } from '@/services/subscription';
 
+import { removeSharedFiles } from './shared-files';
 import type { Work } from './work';
 import type { ArtistGroup, WorkQuery } from './work-query';
 import { listStoredWorkIds, removeWorkFiles } from './work-storage';
@@ -82,6 +83,7 @@ export function createLibrary({ database, services: { fileSystem } }: LibraryDep
       });
       emit({ type: 'deleted', workId });
       removeWorkFiles(fileSystem, workId);
+      removeSharedFiles(fileSystem);
     },
 
     removeOrphanedFiles() {

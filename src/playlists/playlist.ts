@@ -1,23 +1,26 @@
-import type { PlaylistFileItem } from '@/formats/playlist/playlist-file';
-
 export interface Playlist {
   id: string;
   name: string;
   /** ISO 8601. */
   updatedAt: string;
-  /** The hash of the file that the items came from. Empty once they change, and if made on this phone. */
+  /** The hash of the file that the playlist was last imported from or exported to. Empty if neither. */
   fileHash: string;
-}
-
-export interface PlaylistItem extends PlaylistFileItem {
-  id: number;
-  /** Null while the library has no work with `contentHash`. */
-  workId: string | null;
 }
 
 export interface PlaylistSummary extends Playlist {
   itemCount: number;
-  unavailableCount: number;
+  /** The items whose work is in the library. */
+  availableCount: number;
   /** Of the available items. */
   durationMs: number;
+}
+
+export interface PlaylistEntry {
+  itemId: number;
+  /** Null while the library has no work with the item's content hash. */
+  workId: string | null;
+}
+
+export function getAvailableWorkIds(entries: readonly PlaylistEntry[]): string[] {
+  return entries.map(({ workId }) => workId).filter((workId) => workId !== null);
 }

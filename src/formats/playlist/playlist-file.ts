@@ -5,8 +5,8 @@ import { AppError } from '@/errors/app-error';
 import type { ByteReader } from '../byte-reader';
 
 export const PLAYLIST_EXTENSION = 'smxp';
-export const MAX_PLAYLIST_MEBIBYTES = 8;
-const MAX_PLAYLIST_BYTE_COUNT = MAX_PLAYLIST_MEBIBYTES * 2 ** 20;
+export const PLAYLIST_MIME_TYPE = 'application/vnd.periphon.playlist+json';
+const MAX_PLAYLIST_BYTE_COUNT = 8 * 2 ** 20;
 const FORMAT_VERSION = 1;
 
 const optionalTextSchema = z
@@ -38,7 +38,7 @@ export function isPlaylistFile(firstBytes: Uint8Array, fileName = ''): boolean {
 function checkByteCount(byteCount: number): void {
   if (byteCount > MAX_PLAYLIST_BYTE_COUNT) {
     const message = `playlist size ${byteCount} exceeds ${MAX_PLAYLIST_BYTE_COUNT} bytes`;
-    throw new AppError('playlistTooLarge', message, { limit: MAX_PLAYLIST_MEBIBYTES });
+    throw new AppError('playlistTooLarge', message);
   }
 }
 
