@@ -21,13 +21,23 @@ export function listFigures(measurement: Measurement | null): Figure[] {
   ];
 }
 
-/** A gain or a peak above full scale shows its plus sign. An undefined level is a dash without a unit. */
+/** A gain or a peak above full scale shows its plus sign. An undefined level is a dash. */
+export function formatLevelNumber(
+  formatters: Formatters,
+  value: number | null,
+  unit: LevelUnit,
+  fractionDigits = 1,
+): string {
+  return formatters.formatNumber(value, { fractionDigits, isSigned: unit !== 'LU' });
+}
+
+/** Appends the unit, except to a dash. */
 export function formatLevel(
   formatters: Formatters,
   value: number | null,
   unit: LevelUnit,
   fractionDigits = 1,
 ): string {
-  const number = formatters.formatNumber(value, { fractionDigits, isSigned: unit !== 'LU' });
+  const number = formatLevelNumber(formatters, value, unit, fractionDigits);
   return Number.isFinite(value) ? `${number}\u00a0${unit}` : number;
 }

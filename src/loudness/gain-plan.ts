@@ -20,6 +20,8 @@ export interface GainPlan {
   reason: GainReason;
   /** How far below the target the work plays. 0 when it reaches the target or no target applies. */
   shortfallLu: number;
+  /** The playback path that the trim was computed for. */
+  isUnprocessed: boolean;
 }
 
 export interface GainTrack {
@@ -68,7 +70,7 @@ export function computeGainPlan(input: GainPlanInput): GainPlan {
   const { measurement, settings, isUnprocessed } = input;
   const unmeasuredTrimDb = isUnprocessed ? 0 : UNMEASURED_TRIM_DB;
   const headroomTrimDb = measurement ? computeAlbumTrimDb(measurement, input) : unmeasuredTrimDb;
-  const planWithoutGain = { loudnessGainDb: 0, headroomTrimDb, shortfallLu: 0 };
+  const planWithoutGain = { loudnessGainDb: 0, headroomTrimDb, shortfallLu: 0, isUnprocessed };
 
   if (!settings.targetOn) return { ...planWithoutGain, reason: 'targetOff' };
   if (!measurement) return { ...planWithoutGain, reason: 'unmeasured' };
@@ -81,5 +83,6 @@ export function computeGainPlan(input: GainPlanInput): GainPlan {
     headroomTrimDb,
     reason: loudnessGainDb < targetGainDb ? 'limitedByPeak' : 'onTarget',
     shortfallLu: targetGainDb - loudnessGainDb - headroomTrimDb,
+    isUnprocessed,
   };
 }

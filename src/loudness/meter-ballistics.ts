@@ -24,5 +24,6 @@ export function advanceMeter(meter: MeterState, linearPeak: number, elapsedMs: n
 
 /** Returns 0 at the floor and 1 from full scale up. */
 export function convertToMeterFraction(levelDb: number): number {
+  'worklet';
   return Math.min(1, 1 - levelDb / METER_FLOOR_DB);
 }

@@ -1,0 +1,1 @@
+export { DeliveryCheckScreen as default } from '@/components/delivery/delivery-check-screen';

@@ -1,0 +1,20 @@
+const TICK_STEP_LU = 10;
+const TICK_COUNT = 5;
+/** Keeps the scale of a quiet or silent work around the usual delivery targets. */
+const MIN_TOP_LUFS = -20;
+
+export interface PlotScale {
+  /** From the top of the plot down. */
+  ticksLufs: number[];
+  /** Each point's distance below the top, from 0 to 1. An undefined or very low loudness lies at 1. */
+  depths: number[];
+}
+
+export function computePlotScale(curveLufs: readonly (number | null)[]): PlotScale {
+  const values = curveLufs.map((lufs) => lufs ?? -Infinity);
+  const topLufs = Math.ceil(Math.max(MIN_TOP_LUFS, ...values) / TICK_STEP_LU) * TICK_STEP_LU;
+  return {
+    ticksLufs: Array.from({ length: TICK_COUNT }, (_, index) => topLufs - index * TICK_STEP_LU),
+    depths: values.map((lufs) => Math.min(1, (topLufs - lufs) / ((TICK_COUNT - 1) * TICK_STEP_LU))),
+  };
+}
