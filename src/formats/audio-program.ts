@@ -67,6 +67,8 @@ export interface SegmentedEncoding {
 export interface PlatformEncoding {
   type: 'platform';
   codec: 'aac' | 'alac';
+  /** Decoded frames to discard at the start: the encoder delay. */
+  skipFrameCount: number;
 }
 
 export type EngineEncoding = PcmEncoding | Mp3Encoding | FlacEncoding | SegmentedEncoding;

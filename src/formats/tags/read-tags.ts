@@ -1,0 +1,81 @@
+import { getArtist, getCover, type IAudioMetadata, type ICommonTagsResult } from 'music-metadata';
+
+import { AppError, toAppError } from '@/errors/app-error';
+import type { Credit } from '@/library/work';
+
+import type { ByteReader } from '../byte-reader';
+import { EMPTY_TAGS, type MediaTags, type ProbedMedia } from '../probed-media';
+import { parseMetadata } from './parse-metadata';
+import { readStreamTags, type StreamTags } from './stream-tags';
+
+export type FileTags = Pick<ProbedMedia, 'tags' | 'artwork'> & StreamTags;
+
+const MAX_ARTWORK_MEBIBYTES = 32;
+const MAX_ARTWORK_BYTE_COUNT = MAX_ARTWORK_MEBIBYTES * 1024 * 1024;
+/** The tag that holds the artwork also holds text. */
+const MAX_TAG_BYTE_COUNT = MAX_ARTWORK_BYTE_COUNT + 1024 * 1024;
+const NO_TAGS: FileTags = { tags: EMPTY_TAGS, artwork: null, encoderGaps: null, channelMask: null };
+
+const CREDIT_ROLES = [
+  ['composers', 'Composer'],
+  ['lyricists', 'Lyricist'],
+  ['writers', 'Writer'],
+  ['arrangers', 'Arranger'],
+  ['conductors', 'Conductor'],
+  ['performer:instrument', 'Performer'],
+  ['producers', 'Producer'],
+  ['engineers', 'Engineer'],
+  ['mixers', 'Mixer'],
+  ['remixers', 'Remixer'],
+  ['djMixers', 'DJ mixer'],
+  ['technicians', 'Technician'],
+  ['directors', 'Director'],
+] as const;
+
+function cleanText(text: string | undefined): string | null {
+  return text?.replace(/[\s\0]+/g, ' ').trim() || null;
+}
+
+function readCredits(common: ICommonTagsResult): Credit[] {
+  return CREDIT_ROLES.flatMap(([field, role]) =>
+    [...new Set(common[field]?.map(cleanText))].flatMap((name) => (name ? [{ role, name }] : [])),
+  );
+}
+
+function readMediaTags({ common }: IAudioMetadata): MediaTags {
+  return {
+    title: cleanText(common.title),
+    artist: cleanText(getArtist(common)) ?? cleanText(common.albumArtist),
+    album: cleanText(common.album),
+    trackNumber: common.trackNumber || null,
+    genre: cleanText([...new Set(common.genres)].join(', ')),
+    year: common.year || null,
+    credits: readCredits(common),
+  };
+}
+
+function createArtworkError(cause?: unknown): AppError {
+  const message = `artwork size exceeds ${MAX_ARTWORK_BYTE_COUNT}`;
+  return new AppError('artworkTooLarge', message, { limit: MAX_ARTWORK_MEBIBYTES }, { cause });
+}
+
+/** A file whose tags cannot be parsed has no tags: its audio is judged by the reader of its container. */
+export async function readTags(reader: ByteReader, signal?: AbortSignal): Promise<FileTags> {
+  let metadata: IAudioMetadata;
+  try {
+    metadata = await parseMetadata(reader, { signal, maxMemoryAllocation: MAX_TAG_BYTE_COUNT });
+  } catch (error) {
+    if (error instanceof AppError) throw error;
+    const isTooLarge =
+      reader.byteCount > MAX_TAG_BYTE_COUNT && /allocation limit/.test(toAppError(error).message);
+    if (isTooLarge) throw createArtworkError(error);
+    return NO_TAGS;
+  }
+  const artwork = getCover(metadata)?.data ?? null;
+  if (artwork && artwork.length > MAX_ARTWORK_BYTE_COUNT) throw createArtworkError();
+  return {
+    tags: readMediaTags(metadata),
+    artwork: artwork?.length ? artwork : null,
+    ...readStreamTags(metadata),
+  };
+}

@@ -1,0 +1,19 @@
+import { throwIfCancelled } from '@/errors/app-error';
+
+/** Leaves room for one more unit of work under the 50 ms that the JS thread may be blocked. */
+const SLICE_DURATION_MS = 20;
+
+/**
+ * Returns a function for a long loop to await between units of work. It yields to the event loop when the
+ * time slice is used up, and throws `cancelled` once `signal` is aborted.
+ */
+export function createTimeSlicer(signal?: AbortSignal): () => Promise<void> {
+  let sliceStartMs = Date.now();
+  return async () => {
+    if (Date.now() - sliceStartMs >= SLICE_DURATION_MS) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceStartMs = Date.now();
+    }
+    throwIfCancelled(signal);
+  };
+}
