@@ -30,6 +30,7 @@ export function createFakeAudioRoute(initialRoute: OutputRoute = FAKE_ROUTES.blu
       unplugs.emit();
       setRoute(FAKE_ROUTES.speaker);
     },
+    getInputLatencyMs: () => null,
     getRoute: () => store.getState().route,
     async showPicker() {
       store.setState({ isPickerOpen: true });

@@ -67,3 +67,22 @@ export function scaleRotation({ w, x, y, z }: Quaternion, factor: number): Quate
   const scale = (angle * factor) / halfAngleSine;
   return convertRotationVector(x * scale, y * scale, z * scale);
 }
+
+export type Vector = readonly [x: number, y: number, z: number];
+
+/** Returns the directions, in the room, of a rotated body's own axes. */
+export function computeAxes({ w, x, y, z }: Quaternion): { front: Vector; left: Vector; up: Vector } {
+  return {
+    front: [1 - 2 * (y * y + z * z), 2 * (x * y + w * z), 2 * (x * z - w * y)],
+    left: [2 * (x * y - w * z), 1 - 2 * (x * x + z * z), 2 * (y * z + w * x)],
+    up: [2 * (x * z + w * y), 2 * (y * z - w * x), 1 - 2 * (x * x + y * y)],
+  };
+}
+
+/** Turns from `start` towards `end` by `fraction` of the shorter way. */
+export function interpolateQuaternions(start: Quaternion, end: Quaternion, fraction: number): Quaternion {
+  return multiplyQuaternions(
+    start,
+    scaleRotation(multiplyQuaternions(invertQuaternion(start), end), fraction),
+  );
+}

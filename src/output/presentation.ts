@@ -9,6 +9,8 @@ export interface PresentationState {
   display: DisplaySize | null;
   /** What the external display shows, or null without one. */
   content: DisplayContent | null;
+  /** True while a display is connected and the work has a picture. */
+  hasChoice: boolean;
 }
 
 export interface Presentation {
@@ -26,8 +28,8 @@ export function createPresentation({ services, playback }: PresentationDependenc
   let chosenContent: DisplayContent = 'monitor';
 
   function resolveState(display: DisplaySize | null): PresentationState {
-    const hasPicture = playback.store.getState().work?.kind === 'objectVideo';
-    return { display, content: display && (hasPicture ? chosenContent : 'monitor') };
+    const hasChoice = display !== null && playback.store.getState().work?.kind === 'objectVideo';
+    return { display, hasChoice, content: display && (hasChoice ? chosenContent : 'monitor') };
   }
 
   const store = createStore(() => resolveState(services.externalDisplay.getDisplay()));

@@ -12,6 +12,8 @@ export interface OutputRoute {
 
 export interface AudioRoute {
   getRoute(): OutputRoute;
+  /** Returns the microphone's latency as the system reports it, or null where it reports none. */
+  getInputLatencyMs(): number | null;
   /** Opens the system's output picker. Resolves to false if the system offers none. */
   showPicker(): Promise<boolean>;
   subscribeToRoute(listener: (route: OutputRoute) => void): Unsubscribe;

@@ -1,0 +1,56 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+
+import { startFrameLoop } from '@/monitor/frame-loop';
+import { advanceLevel, readSource } from '@/monitor/source-reading';
+import { useRuntime } from '@/runtime/runtime-context';
+import { SOURCE_STRIDE } from '@/services/spatial-renderer';
+import { SPACING } from '@/theme/tokens';
+
+import { SourceRow } from './source-row';
+import { useSources } from './use-live-room';
+import { useSourceValues } from './use-source-values';
+
+const FIGURE_INTERVAL_MS = 500;
+
+function useMeterLevels(sourceCount: number, isActive: boolean): SharedValue<number[]> {
+  const { monitor, services } = useRuntime();
+  const sharedLevels = useSharedValue<number[]>([]);
+  useEffect(() => {
+    if (!isActive) return undefined;
+    let levels = new Array<number>(sourceCount).fill(0);
+    return startFrameLoop(services.device, (elapsedMs) => {
+      const values = monitor.getFrameState().snapshot?.sources;
+      const nextLevels = levels.map((level, index) =>
+        advanceLevel(level, values?.[index * SOURCE_STRIDE + 3] ?? 0, elapsedMs),
+      );
+      if (nextLevels.some((level, index) => level !== levels[index])) sharedLevels.set(nextLevels);
+      levels = nextLevels;
+    });
+  }, [isActive, monitor, services.device, sharedLevels, sourceCount]);
+  return sharedLevels;
+}
+
+/** Every source with its meter, position, solo and mute. Screen readers get the room from this list. */
+export function SourceList({ isVisible }: { isVisible: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const sources = useSources();
+  const levels = useMeterLevels(sources.length, isVisible);
+  const values = useSourceValues(FIGURE_INTERVAL_MS, isVisible);
+  return (
+    <FlashList
+      aria-label={t('monitor.sources')}
+      data={sources}
+      extraData={values}
+      renderItem={({ item, index }) => (
+        <SourceRow source={item} index={index} reading={readSource(values, index)} levels={levels} />
+      )}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md } });

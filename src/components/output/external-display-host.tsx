@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { ExternalMonitor } from '@/components/monitor/external-monitor';
+import { ExternalPicture } from '@/components/video/external-picture';
+import { useRuntime } from '@/runtime/runtime-context';
+import { DarkScheme } from '@/theme/theme-provider';
+
+/** Fills a connected display, whichever screen the phone shows. Mount it once, at the root. */
+export function ExternalDisplayHost(): ReactElement | null {
+  const { presentation, services } = useRuntime();
+  const { display, content } = useStore(presentation.store);
+  const { Surface } = services.externalDisplay;
+  if (!display) return null;
+  return (
+    <Surface display={display}>
+      <DarkScheme>{content === 'picture' ? <ExternalPicture /> : <ExternalMonitor />}</DarkScheme>
+    </Surface>
+  );
+}
