@@ -15,14 +15,15 @@ const fileItemColumns = {
 };
 
 export function selectPlaylistEntries(database: Database, playlistId: string, limit = -1): PlaylistEntry[] {
-  return database
+  const select = database
     .select({ itemId: playlistItems.id, workId: works.id })
     .from(playlistItems)
     .leftJoin(works, eq(works.contentHash, playlistItems.contentHash))
     .where(eq(playlistItems.playlistId, playlistId))
     .orderBy(playlistItems.position)
-    .limit(limit)
-    .all();
+    .limit(limit);
+  // Raw values, because drizzle's mapping of a joined row costs more than reading it.
+  return database.values<[number, string | null]>(select).map((row) => ({ itemId: row[0], workId: row[1] }));
 }
 
 export function selectPlaylistItem(database: Database, itemId: number): PlaylistFileItem | null {
@@ -55,12 +56,12 @@ export function appendPlaylistItems(database: Database, playlistId: string, item
     .from(playlistItems)
     .where(eq(playlistItems.playlistId, playlistId))
     .all();
+  const rows = items.map(({ contentHash, title, artist, address }) => [contentHash, title, artist, address]);
   // One JSON parameter instead of six per item: SQLite allows 32,766 parameters in a statement.
   database.run(sql`
     insert into ${playlistItems} (playlist_id, position, content_hash, title, artist, address)
-    select ${playlistId}, ${(lastPosition ?? -1) + 1} + key,
-      value ->> 'contentHash', value ->> 'title', value ->> 'artist', value ->> 'address'
-    from json_each(${JSON.stringify(items)})
+    select ${playlistId}, ${(lastPosition ?? -1) + 1} + key, value ->> 0, value ->> 1, value ->> 2, value ->> 3
+    from json_each(${JSON.stringify(rows)})
   `);
 }
 

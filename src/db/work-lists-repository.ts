@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, min, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import {
   getDefaultSort,
@@ -14,6 +14,8 @@ import { foldText } from './text-keys';
 
 /** SQLite reads a negative limit as no limit. */
 const NO_LIMIT = -1;
+/** Each word deepens the expression, which SQLite limits. Further words are ignored. */
+const MAX_SEARCH_WORD_COUNT = 32;
 
 const ROW_CONDITIONS: Record<LibraryRow, SQL | undefined> = {
   recentlyPlayed: isNotNull(works.lastPlayedAt),
@@ -33,9 +35,9 @@ const SORT_ORDERS: Record<WorkSort, SQLWrapper[]> = {
 };
 
 function createCondition({ row, searchText = '' }: WorkQuery): SQL | undefined {
-  const words = new Set(foldText(searchText).split(' ').filter(Boolean));
+  const words = foldText(searchText).split(' ', MAX_SEARCH_WORD_COUNT).filter(Boolean);
   // Unlike LIKE, instr has no wildcard characters.
-  const wordConditions = [...words].map((word) => sql`instr(${works.searchText}, ${word}) > 0`);
+  const wordConditions = words.map((word) => sql`instr(${works.searchText}, ${word}) > 0`);
   return and(row && ROW_CONDITIONS[row], ...wordConditions);
 }
 
@@ -43,30 +45,29 @@ function createOrder(query: WorkQuery): SQL {
   return sql.join(SORT_ORDERS[query.sort ?? getDefaultSort(query.row)], sql`, `);
 }
 
+// Both lists read raw values: drizzle's mapping of 10,000 rows to objects takes longer than the query.
 export function selectWorkIds(database: Database, query: WorkQuery): string[] {
-  return database
+  const select = database
     .select({ id: works.id })
     .from(works)
     .where(createCondition(query))
     .orderBy(createOrder(query))
-    .limit(query.limit ?? NO_LIMIT)
-    .all()
-    .map(({ id }) => id);
+    .limit(query.limit ?? NO_LIMIT);
+  return database.values<[string]>(select).map((row) => row[0]);
 }
 
 /** Groups spellings of one artist that differ in case or accents. Unknown artists come last. */
 export function selectArtistGroups(database: Database, query: WorkQuery): ArtistGroup[] {
-  const rows = database
-    .select({ id: works.id, artist: works.artist, artistSortKey: works.artistSortKey })
+  const select = database
+    .select({
+      artist: min(works.artist),
+      workIds: sql`json_group_array(${works.id} order by ${createOrder(query)})`,
+    })
     .from(works)
     .where(createCondition(query))
-    .orderBy(eq(works.artistSortKey, ''), works.artistSortKey, createOrder(query))
-    .all();
-  const groups = new Map<string, ArtistGroup>();
-  for (const { id, artist, artistSortKey } of rows) {
-    const group = groups.get(artistSortKey) ?? { artist, workIds: [] };
-    group.workIds.push(id);
-    groups.set(artistSortKey, group);
-  }
-  return [...groups.values()];
+    .groupBy(works.artistSortKey)
+    .orderBy(eq(works.artistSortKey, ''), works.artistSortKey);
+  return database
+    .values<[string, string]>(select)
+    .map(([artist, json]) => ({ artist, workIds: JSON.parse(json) }));
 }

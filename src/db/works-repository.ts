@@ -1,4 +1,4 @@
-import { eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import type { Work } from '@/library/work';
 
@@ -11,7 +11,7 @@ export type WorkChanges = Partial<Omit<Work, 'id'>>;
 type TextKeys = Omit<typeof works.$inferSelect, keyof Work>;
 
 /** The fields that the search text and the sort keys are derived from. */
-export const SEARCHED_FIELDS = ['title', 'artist', 'album', 'credits'] as const;
+const SEARCHED_FIELDS = ['title', 'artist', 'album', 'credits'] as const;
 
 const { searchText, titleSortKey, artistSortKey, albumSortKey, ...workColumns } = getTableColumns(works);
 
@@ -29,8 +29,14 @@ export function selectWorks(database: Database, condition: SQL | undefined): Wor
   return database.select(workColumns).from(works).where(condition).orderBy(works.addedAt).all();
 }
 
-export function selectWork(database: Database, workId: string): Work | null {
-  return selectWorks(database, eq(works.id, workId))[0] ?? null;
+/** Every row of a list reads its own work, so this statement is built and compiled only once. */
+export function prepareSelectWork(database: Database): (workId: string) => Work | null {
+  const statement = database
+    .select(workColumns)
+    .from(works)
+    .where(eq(works.id, sql.placeholder('workId')))
+    .prepare();
+  return (workId) => statement.all({ workId })[0] ?? null;
 }
 
 export function selectWorkByHash(database: Database, contentHash: string): Work | null {

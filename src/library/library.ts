@@ -4,42 +4,36 @@ import { selectArtistGroups, selectWorkIds } from '@/db/work-lists-repository';
 import {
   deleteWorkRow,
   insertWork,
-  selectWork,
+  prepareSelectWork,
   selectWorkByHash,
   updateWorkRow,
   type WorkChanges,
 } from '@/db/works-repository';
 import type { FileSystem } from '@/services/file-system';
-import { createEmitter, type Unsubscribe } from '@/services/subscription';
 
+import { createChangeFeed, type ChangeFeed } from './change-feed';
+import type { LibraryEvent } from './library-events';
 import { removeSharedFiles } from './shared-files';
 import type { Work } from './work';
 import type { ArtistGroup, WorkQuery } from './work-query';
 import { listStoredWorkIds, removeWorkFiles } from './work-storage';
 
-export type LibraryEvent =
-  | { type: 'added'; workId: string }
-  | { type: 'updated'; workId: string; changes: WorkChanges }
-  /** The audio program or the location of the bytes changed: a new layout, or a download came or went. */
-  | { type: 'audioChanged'; workId: string }
-  /** Sent after the row is gone and before the files are removed. */
-  | { type: 'deleted'; workId: string };
+export type { LibraryEvent };
 
-export interface Library {
+export interface Library extends ChangeFeed<LibraryEvent> {
   getWork(workId: string): Work | null;
   findWorkByHash(contentHash: string): Work | null;
   listWorkIds(query: WorkQuery): string[];
   listArtistGroups(query: Omit<WorkQuery, 'limit'>): ArtistGroup[];
   /** Inserts the work and runs `insertRelatedRows`, which must not open a transaction, in one transaction. */
   addWork(work: Work, insertRelatedRows?: () => void): void;
-  /** Does nothing if the work has been deleted. */
+  /** Does nothing if the work has been deleted or already has these values. */
   updateWork(workId: string, changes: WorkChanges): void;
   notifyAudioChanged(workId: string): void;
   /** Removes the row, every row that references it, and its files. */
   deleteWork(workId: string): void;
   /** Removes what an interrupted import or deletion left behind. Call it at start, before any import. */
   removeOrphanedFiles(): void;
-  subscribe(listener: (event: LibraryEvent) => void): Unsubscribe;
 }
 
 export interface LibraryDependencies {
@@ -47,11 +41,18 @@ export interface LibraryDependencies {
   services: { fileSystem: FileSystem };
 }
 
+function omitUnchangedFields(work: Work, values: WorkChanges): WorkChanges {
+  const entries = Object.entries(values).filter(([field, value]) => value !== work[field as keyof Work]);
+  return Object.fromEntries(entries);
+}
+
 export function createLibrary({ database, services: { fileSystem } }: LibraryDependencies): Library {
-  const { emit, subscribe } = createEmitter<LibraryEvent>();
+  const { emit, feed } = createChangeFeed<LibraryEvent>();
+  const getWork = prepareSelectWork(database);
 
   return {
-    getWork: (workId) => selectWork(database, workId),
+    ...feed,
+    getWork,
     findWorkByHash: (contentHash) => selectWorkByHash(database, contentHash),
     listWorkIds: (query) => selectWorkIds(database, query),
     listArtistGroups: (query) => selectArtistGroups(database, query),
@@ -64,9 +65,11 @@ export function createLibrary({ database, services: { fileSystem } }: LibraryDep
       emit({ type: 'added', workId: work.id });
     },
 
-    updateWork(workId, changes) {
-      const work = selectWork(database, workId);
+    updateWork(workId, values) {
+      const work = getWork(workId);
       if (!work) return;
+      const changes = omitUnchangedFields(work, values);
+      if (Object.keys(changes).length === 0) return;
       updateWorkRow(database, work, changes);
       emit({ type: 'updated', workId, changes });
     },
@@ -75,7 +78,7 @@ export function createLibrary({ database, services: { fileSystem } }: LibraryDep
 
     // The rows go first: an interruption then leaves files without a work, never a work without files.
     deleteWork(workId) {
-      const work = selectWork(database, workId);
+      const work = getWork(workId);
       if (!work) return;
       database.transaction(() => {
         deletePlaylistItemsByHash(database, work.contentHash);
@@ -92,7 +95,5 @@ export function createLibrary({ database, services: { fileSystem } }: LibraryDep
         if (!workIds.has(storedWorkId)) removeWorkFiles(fileSystem, storedWorkId);
       }
     },
-
-    subscribe,
   };
 }

@@ -4,6 +4,9 @@ import type { Work } from './work';
 export const LIBRARY_ROWS = ['recentlyPlayed', 'favourites', 'recentlyAdded', 'videos', 'packages'] as const;
 export type LibraryRow = (typeof LIBRARY_ROWS)[number];
 
+/** The number of cards in a row of Home. */
+export const HOME_ROW_LIMIT = 12;
+
 export const WORK_SORTS = ['addedAt', 'lastPlayedAt', 'title', 'album', 'playCount', 'durationMs'] as const;
 export type WorkSort = (typeof WORK_SORTS)[number];
 

@@ -28,7 +28,7 @@ export interface WorkSharingDependencies {
   services: { fileSystem: FileSystem; sharing: Sharing };
 }
 
-const AUDIO_MIME_TYPES: Partial<Record<string, string>> = {
+const MIME_TYPES: Partial<Record<string, string>> = {
   wav: 'audio/wav',
   aif: 'audio/aiff',
   aiff: 'audio/aiff',
@@ -36,6 +36,8 @@ const AUDIO_MIME_TYPES: Partial<Record<string, string>> = {
   flac: 'audio/flac',
   mp3: 'audio/mpeg',
   m4a: 'audio/mp4',
+  smxd: 'application/vnd.periphon.smxd',
+  smxv: 'application/vnd.periphon.smxv',
 };
 
 function getExtension(uri: string): string {
@@ -87,7 +89,7 @@ export function createWorkSharing({ downloads, services }: WorkSharingDependenci
         if (!signal.aborted) store.setState({ preparation: null });
       });
       throwIfCancelled(signal);
-      await sharing.shareFile(uri, AUDIO_MIME_TYPES[getExtension(uri)] ?? 'application/octet-stream');
+      await sharing.shareFile(uri, MIME_TYPES[getExtension(uri)] ?? 'application/octet-stream');
     },
   };
 }

@@ -17,15 +17,17 @@ import {
 } from '@/db/playlists-repository';
 import { createSortKey } from '@/db/text-keys';
 import type { PlaylistFileItem } from '@/formats/playlist/playlist-file';
+import { createChangeFeed, type ChangeFeed } from '@/library/change-feed';
 import type { Library } from '@/library/library';
 import type { Work } from '@/library/work';
-import { createEmitter, type Unsubscribe } from '@/services/subscription';
+import type { Device } from '@/services/device';
 
 import type { Playlist, PlaylistEntry, PlaylistSummary } from './playlist';
 import { createPlaylistFiles, type PlaylistFiles, type PlaylistFileServices } from './playlist-files';
 import { createUniqueName, findNameProblem, type NameProblem } from './playlist-name';
 
-export interface Playlists extends PlaylistFiles {
+/** Its feed reports every change of a playlist, including items that become available or are deleted. */
+export interface Playlists extends PlaylistFiles, ChangeFeed<void> {
   /** In alphabetical order. */
   listPlaylists(): PlaylistSummary[];
   getPlaylist(playlistId: string): PlaylistSummary | null;
@@ -41,14 +43,12 @@ export interface Playlists extends PlaylistFiles {
   addWork(playlistId: string, work: Work): void;
   removeItem(playlistId: string, itemId: number): void;
   moveItem(playlistId: string, fromIndex: number, toIndex: number): void;
-  /** Reports every change of a playlist, including items that become available or are deleted. */
-  subscribe(listener: () => void): Unsubscribe;
 }
 
 export interface PlaylistsDependencies {
   database: Database;
   library: Library;
-  services: PlaylistFileServices & { device: { createId(): string } };
+  services: PlaylistFileServices & { device: Pick<Device, 'createId'> };
 }
 
 function createItem({ contentHash, title, artist, source, uri }: Work): PlaylistFileItem {
@@ -56,7 +56,7 @@ function createItem({ contentHash, title, artist, source, uri }: Work): Playlist
 }
 
 export function createPlaylists({ database, library, services }: PlaylistsDependencies): Playlists {
-  const { emit, subscribe } = createEmitter();
+  const { emit, feed } = createChangeFeed();
   library.subscribe(({ type }) => {
     if (type === 'added' || type === 'deleted') emit();
   });
@@ -93,6 +93,7 @@ export function createPlaylists({ database, library, services }: PlaylistsDepend
   }
 
   return {
+    ...feed,
     ...createPlaylistFiles({ database, services, addPlaylist, replaceItems }),
 
     listPlaylists: () =>
@@ -119,6 +120,5 @@ export function createPlaylists({ database, library, services }: PlaylistsDepend
     removeItem: (playlistId, itemId) => editPlaylist(playlistId, () => deletePlaylistItem(database, itemId)),
     moveItem: (playlistId, fromIndex, toIndex) =>
       editPlaylist(playlistId, () => movePlaylistItem(database, playlistId, fromIndex, toIndex)),
-    subscribe,
   };
 }

@@ -17,8 +17,5 @@ export const playlistItems = sqliteTable(
     artist: text('artist').notNull(),
     address: text('address'),
   },
-  (table) => [
-    index('playlist_items_position').on(table.playlistId, table.position),
-    index('playlist_items_content_hash').on(table.contentHash),
-  ],
+  (table) => [index('playlist_items_position').on(table.playlistId, table.position)],
 );

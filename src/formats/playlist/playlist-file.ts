@@ -3,29 +3,37 @@ import { z } from 'zod';
 import { AppError } from '@/errors/app-error';
 
 import type { ByteReader } from '../byte-reader';
+import { createTimeSlicer } from '../time-slicer';
 
 export const PLAYLIST_EXTENSION = 'smxp';
 export const PLAYLIST_MIME_TYPE = 'application/vnd.periphon.playlist+json';
 const MAX_PLAYLIST_BYTE_COUNT = 8 * 2 ** 20;
 const FORMAT_VERSION = 1;
-
-const optionalTextSchema = z
-  .string()
-  .nullish()
-  .transform((text) => text ?? '');
-
-const itemSchema = z.object({
-  contentHash: z.string().trim().toLowerCase().min(1),
-  title: optionalTextSchema,
-  artist: optionalTextSchema,
-  address: optionalTextSchema.transform((address) => address.trim() || null),
-});
+const ITEMS_PER_BATCH = 200;
 
 const headerSchema = z.object({ format: z.literal(PLAYLIST_EXTENSION), version: z.int().positive() });
-const bodySchema = z.object({ name: z.string().trim().min(1), items: z.array(itemSchema) });
+const bodySchema = z.object({ name: z.string().trim().min(1), items: z.array(z.unknown()) });
+const itemsSchema = z.array(
+  z.object({
+    contentHash: z.string().trim().min(1),
+    title: z.string().nullish(),
+    artist: z.string().nullish(),
+    address: z.string().nullish(),
+  }),
+);
 
-export type PlaylistFileItem = z.output<typeof itemSchema>;
-export type PlaylistFile = z.output<typeof bodySchema>;
+export interface PlaylistFileItem {
+  contentHash: string;
+  title: string;
+  artist: string;
+  /** Where a streamed work came from. */
+  address: string | null;
+}
+
+export interface PlaylistFile {
+  name: string;
+  items: PlaylistFileItem[];
+}
 
 /** Whether a file belongs to the playlist reader: it starts like a JSON object, or has the extension. */
 export function isPlaylistFile(firstBytes: Uint8Array, fileName = ''): boolean {
@@ -42,12 +50,19 @@ function checkByteCount(byteCount: number): void {
   }
 }
 
-function parseJson(bytes: Uint8Array): unknown {
+function decodeText(bytes: Uint8Array): string {
   try {
-    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (error) {
-    const message = `playlist is not JSON in UTF-8: ${String(error)}`;
-    throw new AppError('invalidPlaylist', message, {}, { cause: error });
+    throw new AppError('playlistEncoding', 'playlist is not valid UTF-8', {}, { cause: error });
+  }
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new AppError('invalidPlaylist', `playlist is not JSON: ${String(error)}`, {}, { cause: error });
   }
 }
 
@@ -55,17 +70,35 @@ function validateJson<Schema extends z.ZodType>(schema: Schema, json: unknown): 
   const result = schema.safeParse(json);
   if (result.success) return result.data;
   const [issue] = result.error.issues;
-  throw new AppError('invalidPlaylist', `playlist field "${issue.path.join('.')}": ${issue.message}`);
+  throw new AppError('invalidPlaylist', `playlist field "${String(issue.path.at(-1))}": ${issue.message}`);
+}
+
+async function readItems(values: unknown[]): Promise<PlaylistFileItem[]> {
+  const yieldIfDue = createTimeSlicer();
+  const items: PlaylistFileItem[] = [];
+  for (let start = 0; start < values.length; start += ITEMS_PER_BATCH) {
+    for (const item of validateJson(itemsSchema, values.slice(start, start + ITEMS_PER_BATCH))) {
+      items.push({
+        contentHash: item.contentHash.toLowerCase(),
+        title: item.title ?? '',
+        artist: item.artist ?? '',
+        address: item.address?.trim() || null,
+      });
+    }
+    await yieldIfDue();
+  }
+  return items;
 }
 
 export async function readPlaylistFile(reader: ByteReader): Promise<PlaylistFile> {
   checkByteCount(reader.byteCount);
-  const json = parseJson(await reader.read(0, reader.byteCount));
+  const json = parseJson(decodeText(await reader.read(0, reader.byteCount)));
   const { version } = validateJson(headerSchema, json);
   if (version > FORMAT_VERSION) {
     throw new AppError('newerVersion', `playlist version ${version} is above ${FORMAT_VERSION}`);
   }
-  return validateJson(bodySchema, json);
+  const { name, items } = validateJson(bodySchema, json);
+  return { name, items: await readItems(items) };
 }
 
 /** Refuses to write a file that `readPlaylistFile` would refuse for its size. */

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRunAction } from '@/components/library/use-run-action';
+import { WorkMenu } from '@/components/library/work-menu';
+import { Row } from '@/components/ui/row';
+import type { PlaylistEntry } from '@/playlists/playlist';
+import { useRuntime } from '@/runtime/runtime-context';
+
+import { UnavailableItemSheet } from './unavailable-item-sheet';
+
+interface PlaylistEntryMenuProps {
+  playlistId: string;
+  entries: readonly PlaylistEntry[];
+  /** Null closes the menu. */
+  itemId: number | null;
+  onClose(): void;
+}
+
+/** The context menu of an item. Its move rows are the alternative to dragging. */
+export function PlaylistEntryMenu({
+  playlistId,
+  entries,
+  itemId,
+  onClose,
+}: PlaylistEntryMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const { playlists } = useRuntime();
+  const runAction = useRunAction();
+  const index = entries.findIndex((entry) => entry.itemId === itemId);
+  const entry: PlaylistEntry | undefined = entries[index];
+  const unavailableItem = entry?.workId === null ? playlists.getItem(entry.itemId) : null;
+
+  function selectAction(action: () => void): void {
+    onClose();
+    runAction(action);
+  }
+
+  const moveBy = (offset: number): void =>
+    selectAction(() => playlists.moveItem(playlistId, index, index + offset));
+  const rows = entry && (
+    <>
+      {index > 0 && (
+        <Row variant="menu" icon="moveUp" title={t('common.moveUp')} onPress={() => moveBy(-1)} />
+      )}
+      {index < entries.length - 1 && (
+        <Row variant="menu" icon="moveDown" title={t('common.moveDown')} onPress={() => moveBy(1)} />
+      )}
+      <Row
+        variant="menu"
+        icon="remove"
+        title={t('playlists.removeItem')}
+        onPress={() => selectAction(() => playlists.removeItem(playlistId, entry.itemId))}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <WorkMenu workId={entry?.workId ?? null} onClose={onClose}>
+        {rows}
+      </WorkMenu>
+      {unavailableItem && (
+        <UnavailableItemSheet item={unavailableItem} onClose={onClose}>
+          {rows}
+        </UnavailableItemSheet>
+      )}
+    </>
+  );
+}
