@@ -1,4 +1,4 @@
-import { and, asc, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, asc, eq, isNotNull, isNull, or } from 'drizzle-orm';
 
 import { AppError } from '@/errors/app-error';
 import type { Measurement } from '@/loudness/measurement';
@@ -7,8 +7,9 @@ import type { Database } from './database';
 import { measurements } from './tables/measurements';
 import { works } from './tables/works';
 
-export type MeasurementState =
-  { status: 'pending' } | { status: 'done'; measurement: Measurement } | { status: 'error'; error: AppError };
+export type AnalysisOutcome =
+  { status: 'done'; measurement: Measurement } | { status: 'error'; error: AppError };
+export type MeasurementState = { status: 'pending' } | AnalysisOutcome;
 
 export function loadMeasurementState(database: Database, workId: string): MeasurementState {
   const row = database.select().from(measurements).where(eq(measurements.workId, workId)).get();
@@ -17,16 +18,19 @@ export function loadMeasurementState(database: Database, workId: string): Measur
   return { status: 'error', error: new AppError(row.error.code, row.error.message, row.error.details) };
 }
 
-export function saveMeasurementState(database: Database, workId: string, state: MeasurementState): void {
-  if (state.status === 'pending') {
-    database.delete(measurements).where(eq(measurements.workId, workId)).run();
-    return;
-  }
-  const error = state.status === 'error' ? state.error : null;
-  const columns = {
-    measurement: state.status === 'done' ? state.measurement : null,
-    error: error && { code: error.code, message: error.message, details: error.details },
-  };
+export function insertPackedMeasurement(database: Database, workId: string, measurement: Measurement): void {
+  database.insert(measurements).values({ workId, measurement, isPacked: true }).run();
+}
+
+/** A failure leaves a packed measurement in place. */
+export function saveAnalysisOutcome(database: Database, workId: string, outcome: AnalysisOutcome): void {
+  const result =
+    outcome.status === 'done'
+      ? { measurement: outcome.measurement }
+      : {
+          error: { code: outcome.error.code, message: outcome.error.message, details: outcome.error.details },
+        };
+  const columns = { ...result, isPacked: false };
   database
     .insert(measurements)
     .values({ workId, ...columns })
@@ -34,13 +38,23 @@ export function saveMeasurementState(database: Database, workId: string, state: 
     .run();
 }
 
-/** Returns the oldest pending work whose bytes are on the device. */
-export function selectNextMeasurableWorkId(database: Database): string | null {
+export function deleteMeasurement(database: Database, workId: string): void {
+  database.delete(measurements).where(eq(measurements.workId, workId)).run();
+}
+
+/** Returns the oldest work that is on the device and has not been analysed there. `workId` tests just that one. */
+export function selectUnanalyzedWorkId(database: Database, workId?: string): string | null {
   const row = database
     .select({ id: works.id })
     .from(works)
     .leftJoin(measurements, eq(measurements.workId, works.id))
-    .where(and(isNull(measurements.workId), isNotNull(works.localPath)))
+    .where(
+      and(
+        workId === undefined ? undefined : eq(works.id, workId),
+        isNotNull(works.localPath),
+        or(isNull(measurements.workId), eq(measurements.isPacked, true)),
+      ),
+    )
     .orderBy(asc(works.addedAt))
     .limit(1)
     .get();

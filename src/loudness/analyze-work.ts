@@ -1,4 +1,4 @@
-import type { MeasurementState } from '@/db/measurements-repository';
+import type { AnalysisOutcome } from '@/db/measurements-repository';
 import { throwIfCancelled, toAppError } from '@/errors/app-error';
 import type { Work } from '@/library/work';
 import type { AudioInputs, OpenAudioInput } from '@/playback/audio-inputs';
@@ -35,12 +35,12 @@ async function analyzeOpenInput(
   }
 }
 
-/** Resolves to the status `done` or `error`, and never rejects. */
+/** Never rejects: a failure is an outcome too. */
 export async function analyzeWork(
   { services, audioInputs }: AnalysisDependencies,
   work: Work,
   options: Required<AnalysisOptions>,
-): Promise<MeasurementState> {
+): Promise<AnalysisOutcome> {
   try {
     const openInput = await audioInputs.open(work);
     const measurement = await analyzeOpenInput(services.loudnessAnalyzer, openInput, options).finally(() =>

@@ -2,9 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Database } from '@/db/database';
 import {
+  deleteMeasurement,
   loadMeasurementState,
-  saveMeasurementState,
-  selectNextMeasurableWorkId,
+  saveAnalysisOutcome,
+  selectUnanalyzedWorkId,
   type MeasurementState,
 } from '@/db/measurements-repository';
 import type { Library, LibraryEvent } from '@/library/library';
@@ -67,18 +68,22 @@ export function createMeasurements(dependencies: MeasurementsDependencies): Meas
     return state;
   }
 
-  function saveState(workId: string, state: MeasurementState): void {
-    saveMeasurementState(database, workId, state);
+  function reportChange(workId: string): void {
     cachedStates.delete(workId);
     changes.emit(workId);
   }
 
-  function isMeasurable(workId: string): boolean {
-    return Boolean(library.getWork(workId)?.localPath) && getState(workId).status === 'pending';
+  function resetMeasurement(workId: string): void {
+    deleteMeasurement(database, workId);
+    reportChange(workId);
+  }
+
+  function needsAnalysis(workId: string): boolean {
+    return selectUnanalyzedWorkId(database, workId) !== null;
   }
 
   function findNextWork(): Work | null {
-    const workId = priorityWorkIds.find(isMeasurable) ?? selectNextMeasurableWorkId(database);
+    const workId = priorityWorkIds.find(needsAnalysis) ?? selectUnanalyzedWorkId(database);
     return workId === null ? null : library.getWork(workId);
   }
 
@@ -89,8 +94,10 @@ export function createMeasurements(dependencies: MeasurementsDependencies): Meas
         const { signal } = controller;
         store.setState({ workId: work.id, progress: 0 });
         const onProgress = (progress: number): void => store.setState({ progress });
-        const state = await analyzeWork(dependencies, work, { signal, onProgress });
-        if (!signal.aborted) saveState(work.id, state);
+        const outcome = await analyzeWork(dependencies, work, { signal, onProgress });
+        if (signal.aborted) continue;
+        saveAnalysisOutcome(database, work.id, outcome);
+        reportChange(work.id);
       }
     } finally {
       controller = null;
@@ -106,9 +113,9 @@ export function createMeasurements(dependencies: MeasurementsDependencies): Meas
     if (type === 'updated') return;
     if (store.getState().workId === workId) controller?.abort();
     cachedStates.delete(workId);
-    // A download brings the bytes that a stream's packed measurement already describes.
+    // A stream's audio stays the same when its download comes or goes.
     const isStillValid = library.getWork(workId)?.source === 'stream' && getState(workId).status === 'done';
-    if (type === 'audioChanged' && !isStillValid) saveState(workId, { status: 'pending' });
+    if (type === 'audioChanged' && !isStillValid) resetMeasurement(workId);
     startQueue();
   }
 
@@ -131,12 +138,12 @@ export function createMeasurements(dependencies: MeasurementsDependencies): Meas
     prioritize(workIds) {
       priorityWorkIds = workIds;
       const isWaiting =
-        workIds.length > 0 && workIds[0] !== store.getState().workId && isMeasurable(workIds[0]);
+        workIds.length > 0 && workIds[0] !== store.getState().workId && needsAnalysis(workIds[0]);
       if (isWaiting) controller?.abort();
       startQueue();
     },
     retry(workId) {
-      saveState(workId, { status: 'pending' });
+      resetMeasurement(workId);
       startQueue();
     },
   };

@@ -1,4 +1,4 @@
-import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { AppError } from '@/errors/app-error';
 import type { Measurement } from '@/loudness/measurement';
@@ -13,4 +13,6 @@ export const measurements = sqliteTable('measurements', {
   /** Null when the analysis failed. */
   measurement: text('measurement', { mode: 'json' }).$type<Measurement>(),
   error: text('error', { mode: 'json' }).$type<Pick<AppError, 'code' | 'message' | 'details'>>(),
+  /** The measurement came with a package. It stands in until the device has analysed the work itself. */
+  isPacked: integer('is_packed', { mode: 'boolean' }).notNull(),
 });
