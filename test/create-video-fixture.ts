@@ -27,7 +27,7 @@ export async function createVideoFixture({ locations = {}, defaultLocation = 're
 
   const settings = { store: createStore(() => ({ capWifi: 'auto', capMobile: 720 })) };
   const playback = {
-    store: createStore(() => ({ work, itemId: 1 })),
+    store: createStore(() => ({ work, itemId: 1, isPlaying: true })),
     subscribeToSeeks: seeks.subscribe,
     getPositionMs,
   };

@@ -1,4 +1,4 @@
-import { withReader, type FileSystem } from '@/services/file-system';
+import type { FileSystem } from '@/services/file-system';
 import { createEmitter } from '@/services/subscription';
 import {
   VIDEO_POSITION_INTERVAL_MS,
@@ -16,12 +16,6 @@ export interface BrowserVideoPlayer extends VideoPlayer {
   failSession(): void;
   /** Every seek target since the page loaded. */
   readonly seekPositionsMs: number[];
-}
-
-async function resolveSourceUrl(fileSystem: FileSystem, uri: string): Promise<string> {
-  if (uri.startsWith('https:')) return toSampleServerUrl(uri);
-  const bytes = await withReader(fileSystem, uri, (reader) => reader.read(0, reader.byteCount));
-  return URL.createObjectURL(new Blob([bytes.slice()], { type: 'video/mp4' }));
 }
 
 function getBufferedMs({ buffered, currentTime }: HTMLVideoElement): number {
@@ -48,7 +42,7 @@ export function createBrowserVideoPlayer(fileSystem: FileSystem): BrowserVideoPl
     element.oncanplay = () => emit({ type: 'ready', durationMs: element.duration * 1000 });
     element.onwaiting = () => emit({ type: 'waiting' });
     element.onerror = () => emitError(element.error?.message);
-    resolveSourceUrl(fileSystem, uri).then((url) => (element.src = url), emitError);
+    element.src = uri.startsWith('https:') ? toSampleServerUrl(uri) : fileSystem.getDisplayUri(uri);
     const unsubscribe = failures.subscribe(() => emitError('simulated decoder failure'));
     const timer = setInterval(() => {
       if (element.paused) return;
@@ -89,7 +83,6 @@ export function createBrowserVideoPlayer(fileSystem: FileSystem): BrowserVideoPl
         clearInterval(timer);
         unsubscribe();
         setRate(0);
-        URL.revokeObjectURL(element.src);
         element.removeAttribute('src');
         element.load();
       },

@@ -12,5 +12,6 @@ export function createFakeScreen(): FakeScreen {
     store,
     setKeepAwake: async (isKeptAwake) => store.setState({ isKeptAwake }),
     setLandscapeLocked: async (isLandscapeLocked) => store.setState({ isLandscapeLocked }),
+    isScreenReaderEnabled: async () => false,
   };
 }

@@ -3,7 +3,7 @@ import { PROBE_SAMPLE_RATE, RECORDING_DURATION_MS } from '@/services/latency-pro
 const RECORDING_FRAME_COUNT = (RECORDING_DURATION_MS * PROBE_SAMPLE_RATE) / 1000;
 
 /** Far above full scale, so that no microphone sample can be mistaken for the marker. */
-export const END_MARKER_AMPLITUDE = 100;
+export const END_MARKER_AMPLITUDE = 16;
 
 /**
  * Cuts a recording out of a snapshot of the microphone, into which the audio graph has added one marker

@@ -1,5 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
+import { AccessibilityInfo } from 'react-native';
 
 import type { Screen } from '@/services/screen';
 
@@ -10,5 +11,6 @@ export function createNativeScreen(): Screen {
     setKeepAwake: (isKeptAwake) =>
       isKeptAwake ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
     setLandscapeLocked: (isLocked) => (isLocked ? lockAsync(OrientationLock.LANDSCAPE) : unlockAsync()),
+    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   };
 }

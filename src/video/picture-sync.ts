@@ -17,6 +17,8 @@ export interface MasterClock {
   positionMs: number;
   latencyMs: number;
   isRunning: boolean;
+  /** True while the sound is about to run too: it is loading, seeking or buffering. */
+  isPlaying: boolean;
 }
 
 export interface PictureSyncDependencies {
@@ -85,7 +87,7 @@ export function createPictureSync({
     if (durationMs === null) return pauseInPhase({ name: 'following' });
     const clock = getMasterClock();
     const heardMs = clock.positionMs - clock.latencyMs;
-    const cueMs = Math.max(0, heardMs + (clock.isRunning ? seekLeadMs : 0));
+    const cueMs = Math.max(0, heardMs + (clock.isPlaying ? seekLeadMs : 0));
     pauseInPhase({ name: 'cued', cueMs, leadMs: cueMs - heardMs, sinceMs: getNowMs() });
     session.seek(Math.min(cueMs, durationMs));
   }

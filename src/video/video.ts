@@ -87,9 +87,9 @@ export function createVideo(dependencies: VideoDependencies): Video {
   function getMasterClock(): MasterClock {
     const { itemId, positionMs, isRunning } = spatialRenderer.getClock();
     const { latencyMs } = output.store.getState();
-    const isLoaded = itemId !== 0 && itemId === playback.store.getState().itemId;
-    if (isLoaded) return { positionMs, latencyMs, isRunning };
-    return { positionMs: playback.getPositionMs(), latencyMs: 0, isRunning: false };
+    const { itemId: currentItemId, isPlaying } = playback.store.getState();
+    if (itemId !== 0 && itemId === currentItemId) return { positionMs, latencyMs, isRunning, isPlaying };
+    return { positionMs: playback.getPositionMs(), latencyMs, isRunning: false, isPlaying };
   }
 
   function unload(): void {

@@ -13,7 +13,12 @@ function startPlayback({ latencyMs = 0, settleMs = 5000, ...playerOptions } = {}
     Object.assign(sound, { isRunning, baseMs, startedAtMs: performance.now() });
   const sync = createPictureSync({
     session,
-    getMasterClock: () => ({ positionMs: getSoundMs(), latencyMs, isRunning: sound.isRunning }),
+    getMasterClock: () => ({
+      positionMs: getSoundMs(),
+      latencyMs,
+      isRunning: sound.isRunning,
+      isPlaying: sound.isRunning,
+    }),
     getNowMs: () => performance.now(),
   });
   session.subscribe(sync.handleEvent);
