@@ -6,7 +6,7 @@ export type NameProblem = 'empty' | 'taken';
 export function cleanPlaylistName(name: string): string {
   return name
     .normalize('NFC')
-    .replace(/[\s\0]+/g, ' ')
+    .replace(/[\s\u0000-\u001f]+/g, ' ')
     .trim();
 }
 

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { OtherDeviceSheet } from '@/components/output/other-device-sheet';
 import { AddToPlaylistSheet } from '@/components/playlists/add-to-playlist-sheet';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { useFormatters } from '@/i18n/use-formatters';
 import type { Work } from '@/library/work';
 import { useRuntime } from '@/runtime/runtime-context';
 
+import { DeleteWorkSheet } from './delete-work-sheet';
 import { DownloadMenuRow } from './download-menu-row';
 import { ROW_ARTWORK_STYLE } from './media-row';
 import { MenuHeader } from './menu-header';
@@ -102,8 +102,6 @@ interface WorkMenuProps {
 }
 
 export function WorkMenu({ workId, children, onClose }: WorkMenuProps): ReactElement {
-  const { t } = useTranslation();
-  const { library } = useRuntime();
   const runAction = useRunAction();
   const work = useWork(workId);
   const [next, setNext] = useState<{ sheet: NextSheet; work: Work } | null>(null);
@@ -129,17 +127,7 @@ export function WorkMenu({ workId, children, onClose }: WorkMenuProps): ReactEle
       )}
       {next?.sheet === 'addToPlaylist' && <AddToPlaylistSheet work={next.work} onClose={closeNext} />}
       <OtherDeviceSheet isOpen={next?.sheet === 'otherDevice'} onClose={closeNext} />
-      {next?.sheet === 'delete' && (
-        <ConfirmSheet
-          isOpen
-          isDestructive
-          title={t('library.menu.deleteTitle', { title: next.work.title })}
-          message={t('library.menu.deleteMessage')}
-          confirmLabel={t('common.delete')}
-          onConfirm={() => runAction(() => library.deleteWork(next.work.id))}
-          onClose={closeNext}
-        />
-      )}
+      {next?.sheet === 'delete' && <DeleteWorkSheet work={next.work} onClose={closeNext} />}
     </>
   );
 }

@@ -71,10 +71,10 @@ export function WorkRow({
   if (!work) return null;
 
   const rowProps = {
+    onLongPress: onOpenMenu,
     ...props,
     title: work.title,
     titleColor: isCurrent ? ('primary' as const) : undefined,
-    onLongPress: onOpenMenu,
     trailing: (
       <>
         {onOpenMenu && <MenuButton title={work.title} onPress={onOpenMenu} />}

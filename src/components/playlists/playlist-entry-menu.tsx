@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRunAction } from '@/components/library/use-run-action';
 import { WorkMenu } from '@/components/library/work-menu';
-import { Row } from '@/components/ui/row';
+import { ReorderRows } from '@/components/ui/reorder-rows';
 import type { PlaylistEntry } from '@/playlists/playlist';
 import { useRuntime } from '@/runtime/runtime-context';
 
@@ -36,23 +36,14 @@ export function PlaylistEntryMenu({
     runAction(action);
   }
 
-  const moveBy = (offset: number): void =>
-    selectAction(() => playlists.moveItem(playlistId, index, index + offset));
   const rows = entry && (
-    <>
-      {index > 0 && (
-        <Row variant="menu" icon="moveUp" title={t('common.moveUp')} onPress={() => moveBy(-1)} />
-      )}
-      {index < entries.length - 1 && (
-        <Row variant="menu" icon="moveDown" title={t('common.moveDown')} onPress={() => moveBy(1)} />
-      )}
-      <Row
-        variant="menu"
-        icon="remove"
-        title={t('playlists.removeItem')}
-        onPress={() => selectAction(() => playlists.removeItem(playlistId, entry.itemId))}
-      />
-    </>
+    <ReorderRows
+      index={index}
+      itemCount={entries.length}
+      removeLabel={t('playlists.removeItem')}
+      onMove={(toIndex) => selectAction(() => playlists.moveItem(playlistId, index, toIndex))}
+      onRemove={() => selectAction(() => playlists.removeItem(playlistId, entry.itemId))}
+    />
   );
 
   return (

@@ -1,38 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
-import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { MediaRow } from '@/components/library/media-row';
 import { MenuButton } from '@/components/library/menu-button';
 import { useWorkLabels } from '@/components/library/use-work-labels';
 import { WorkRow } from '@/components/library/work-row';
-import { Icon } from '@/components/ui/icon';
+import { DragHandle } from '@/components/ui/drag-list';
 import type { PlaylistEntry } from '@/playlists/playlist';
 import { useRuntime } from '@/runtime/runtime-context';
-import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 
 import { IconArtwork } from './icon-artwork';
-
-/** Hidden from screen readers, which reorder through the item's menu. */
-function DragHandle(): ReactElement {
-  const { device } = useRuntime().services;
-  const startDrag = useReorderableDrag();
-  return (
-    <Pressable
-      aria-hidden
-      focusable={false}
-      testID="drag-handle"
-      style={styles.handle}
-      onPressIn={() => {
-        device.playSelectionHaptic();
-        startDrag();
-      }}
-    >
-      <Icon name="dragHandle" size={22} />
-    </Pressable>
-  );
-}
 
 interface PlaylistEntryRowProps extends PlaylistEntry {
   onPlay(itemId: number): void;
@@ -79,7 +56,3 @@ export function PlaylistEntryRow({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  handle: { width: MIN_TOUCH_SIZE, alignSelf: 'stretch', justifyContent: 'center', alignItems: 'flex-start' },
-});

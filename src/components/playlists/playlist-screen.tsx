@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
-import ReorderableList from 'react-native-reorderable-list';
 
 import { AddWorkSheet } from '@/components/import/add-work-sheet';
 import { useWorkIds } from '@/components/library/use-library-query';
 import { usePlayWorks } from '@/components/library/use-play-works';
 import { useRunAction } from '@/components/library/use-run-action';
 import { Button } from '@/components/ui/button';
+import { DragList } from '@/components/ui/drag-list';
 import { IconButton } from '@/components/ui/icon-button';
 import {
   Screen,
@@ -44,8 +43,6 @@ function EntryList({
   const paddingBottom = useBottomClearance();
   const entries = usePlaylistEntries(playlist.id);
   const [menuItemId, setMenuItemId] = useState<number | null>(null);
-  // A vertical-only drag leaves the swipe from the screen's edge to the navigator.
-  const [panGesture] = useState(() => Gesture.Pan().activeOffsetY([-4, 4]).failOffsetX([-24, 24]));
 
   function playItem(itemId: number): void {
     const availableEntries = entries.filter(({ workId }) => workId !== null);
@@ -57,10 +54,9 @@ function EntryList({
 
   return (
     <>
-      <ReorderableList
+      <DragList
         data={entries}
         keyExtractor={({ itemId }) => String(itemId)}
-        panGesture={panGesture}
         autoscrollThresholdOffset={{ end: paddingBottom }}
         onReorder={({ from, to }) => runAction(() => playlists.moveItem(playlist.id, from, to))}
         contentContainerStyle={[styles.list, columnPadding, { paddingBottom }]}

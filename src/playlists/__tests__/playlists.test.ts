@@ -62,6 +62,7 @@ it('renames a playlist to another case of its own name', async () => {
 
 it.each([
   ['  ', 'empty'],
+  ['\u001b\n', 'empty'],
   [' evening', 'taken'],
   ['Morning', null],
 ])('checks the name %j', async (name, expected) => {
