@@ -71,6 +71,7 @@ export type RendererEvent =
   | { type: 'advanced'; itemId: number }
   /** The last frame was rendered and there is no next item. */
   | { type: 'ended'; itemId: number }
+  /** Bytes are missing. While they are, it repeats once per second, in the background too. */
   | { type: 'buffering'; itemId: number; isBuffering: boolean }
   /** Sent once per second of rendered audio. It arrives in the background too, where JS timers stop. */
   | { type: 'progress'; itemId: number; positionMs: number }
