@@ -19,6 +19,7 @@ export type ErrorCode =
   | 'newerVersion'
   // Playlist files
   | 'invalidPlaylist'
+  | 'playlistEncoding'
   | 'playlistTooLarge'
   // Storage
   | 'fileMissing'

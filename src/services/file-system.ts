@@ -10,7 +10,7 @@ export interface FileWriter {
 }
 
 /**
- * Files are addressed by URI. Every method that creates a file also creates its parent directories and
+ * Files are addressed by URI, with percent-encoded names. Every method that creates a file also creates its parent directories and
  * replaces an existing file. A missing source throws `fileMissing`; a full disk throws `storageFull`.
  */
 export interface FileSystem {
@@ -30,8 +30,12 @@ export interface FileSystem {
   remove(uri: string): void;
   /** Returns the names of the entries, or an empty array if the directory does not exist. */
   listDirectory(uri: string): string[];
-  /** Returns the lower-case hexadecimal digest of every byte, computed off the JS thread. */
+  /** Returns the lower-case hexadecimal SHA-256 of every byte, computed off the JS thread. */
   hashFile(uri: string): Promise<string>;
+  /** Creates the directory and keeps its content out of iCloud backups. Android uses static backup rules. */
+  excludeFromBackup(directoryUri: string): void;
+  /** Returns a URI from which an image or video view can load the file. */
+  getDisplayUri(uri: string): string;
 }
 
 export async function withReader<Result>(

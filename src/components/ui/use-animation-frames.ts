@@ -1,16 +1,14 @@
 import { useEffect, useEffectEvent } from 'react';
 
-/** Calls `onFrame` before each display frame while `isActive`, with the time since its previous call. */
+import { startFrameLoop } from '@/monitor/frame-loop';
+import { useRuntime } from '@/runtime/runtime-context';
+
+/** Runs `startFrameLoop` with the latest `onFrame` while the component is mounted and `isActive`. */
 export function useAnimationFrames(onFrame: (elapsedMs: number) => void, isActive = true): void {
+  const { device } = useRuntime().services;
   const handleFrame = useEffectEvent(onFrame);
-  useEffect(() => {
-    if (!isActive) return;
-    let previousTimeMs: number | undefined;
-    let requestId = requestAnimationFrame(function runFrame(timeMs) {
-      requestId = requestAnimationFrame(runFrame);
-      handleFrame(timeMs - (previousTimeMs ?? timeMs));
-      previousTimeMs = timeMs;
-    });
-    return () => cancelAnimationFrame(requestId);
-  }, [isActive]);
+  useEffect(
+    () => (isActive ? startFrameLoop(device, (elapsedMs) => handleFrame(elapsedMs)) : undefined),
+    [device, isActive],
+  );
 }

@@ -1,0 +1,62 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useRouter } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { applyOpacity } from '@/theme/color-schemes';
+import { useTheme } from '@/theme/theme-provider';
+import { SPACING } from '@/theme/tokens';
+
+import { MINI_PLAYER_HEIGHT, MiniPlayer } from '../player/mini-player';
+import { usePlayback } from '../player/use-playback';
+import { DockHeightContext } from '../ui/screen';
+import { NAVIGATION_BAR_HEIGHT, NavigationBar } from './navigation-bar';
+
+const DOCK_GAP = SPACING.sm;
+
+export function useDockHeight(hasNavigationBar: boolean): number {
+  const hasMiniPlayer = usePlayback((state) => state.work !== null);
+  return (
+    (hasMiniPlayer ? MINI_PLAYER_HEIGHT + DOCK_GAP : 0) +
+    (hasNavigationBar ? NAVIGATION_BAR_HEIGHT + DOCK_GAP : 0)
+  );
+}
+
+interface DockLayoutProps {
+  hasNavigationBar: boolean;
+  children: ReactNode;
+}
+
+/** Floats the mini player and the navigation bar over a screen, and tells the screen how much they cover. */
+export function DockLayout({ hasNavigationBar, children }: DockLayoutProps): ReactElement {
+  const { colors } = useTheme();
+  const router = useRouter();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const dockHeight = useDockHeight(hasNavigationBar);
+  return (
+    <View style={styles.screen}>
+      <DockHeightContext value={dockHeight}>{children}</DockHeightContext>
+      <LinearGradient
+        colors={[applyOpacity(colors.surface, 0), applyOpacity(colors.surface, 0.92), colors.surface]}
+        locations={[0, 0.45, 1]}
+        style={[styles.fade, { height: dockHeight && dockHeight + bottom + SPACING.lg }]}
+      />
+      <View
+        style={[
+          styles.dock,
+          { bottom: bottom + DOCK_GAP, left: left + SPACING.md, right: right + SPACING.md },
+        ]}
+      >
+        <MiniPlayer onPress={() => router.navigate('/player')} />
+        {hasNavigationBar && <NavigationBar />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+  dock: { position: 'absolute', gap: DOCK_GAP, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,23 @@
+// Hermes has no Intl.PluralRules, and i18next then picks English plural forms for every language.
+import '@formatjs/intl-getcanonicallocales/polyfill';
+import '@formatjs/intl-locale/polyfill';
+import '@formatjs/intl-pluralrules/polyfill-force';
+import '@formatjs/intl-pluralrules/locale-data/en';
+import '@formatjs/intl-pluralrules/locale-data/de';
+import '@formatjs/intl-pluralrules/locale-data/fr';
+import '@formatjs/intl-pluralrules/locale-data/es';
+import '@formatjs/intl-pluralrules/locale-data/it';
+import '@formatjs/intl-pluralrules/locale-data/pt';
+import '@formatjs/intl-pluralrules/locale-data/nl';
+import '@formatjs/intl-pluralrules/locale-data/sv';
+import '@formatjs/intl-pluralrules/locale-data/pl';
+import '@formatjs/intl-pluralrules/locale-data/cs';
+import '@formatjs/intl-pluralrules/locale-data/ru';
+import '@formatjs/intl-pluralrules/locale-data/uk';
+import '@formatjs/intl-pluralrules/locale-data/tr';
+import '@formatjs/intl-pluralrules/locale-data/ar';
+import '@formatjs/intl-pluralrules/locale-data/hi';
+import '@formatjs/intl-pluralrules/locale-data/id';
+import '@formatjs/intl-pluralrules/locale-data/ja';
+import '@formatjs/intl-pluralrules/locale-data/ko';
+import '@formatjs/intl-pluralrules/locale-data/zh';
