@@ -11,13 +11,13 @@ import type { AudioDescription, LayoutOrigin } from '@/formats/probed-media';
 import type { ChannelLabel } from '@/formats/speakers';
 
 import type { Database } from './database';
-import { audioPrograms } from './tables/audio-programs';
+import { audioPrograms, type DetectedLayout } from './tables/audio-programs';
 import { objectTracks, type KeyframeTuple } from './tables/object-tracks';
 
 export interface ProgramDetails {
   channelLabels: ChannelLabel[];
   layoutOrigin: LayoutOrigin;
-  detectedLabels: ChannelLabel[];
+  detectedLayout: DetectedLayout;
   ignoredAdmParameters: string[];
 }
 
@@ -102,7 +102,7 @@ export function selectProgramDetails(database: Database, workId: string): Progra
   return {
     channelLabels: row.userLabels ?? row.detectedLayout.labels,
     layoutOrigin: row.userLabels ? 'user' : row.detectedLayout.origin,
-    detectedLabels: row.detectedLayout.labels,
+    detectedLayout: row.detectedLayout,
     ignoredAdmParameters: row.ignoredAdmParameters,
   };
 }

@@ -20,7 +20,7 @@ export interface ImportProgress {
   fileIndex: number;
   fileCount: number;
   step: 'copying' | 'reading' | 'saving';
-  /** Of the current file, from 0 to 1. */
+  /** Of the current step, from 0 to 1. */
   fraction: number;
 }
 
@@ -52,9 +52,13 @@ export interface Importer {
   store: StoreApi<ImportState>;
   /** Shows the system picker, then imports and opens the chosen files. */
   pickFiles(): Promise<void>;
+  /** Imports and opens the bundled demo. */
+  openDemo(): Promise<void>;
   /** Batches run one after another. Never rejects: the result has one outcome per file. */
   importFiles(files: readonly SourceFile[], options: ImportOptions): Promise<ImportOutcome[]>;
-  /** Stops the running batch. The files that it has already added stay. */
+  /** Imports and opens the files that other apps hand over, starting with those that launched the app. */
+  receiveIncomingFiles(): Unsubscribe;
+  /** Stops the running batch and those that wait. The files that were already added stay. */
   cancel(): void;
   /** Null skips the file. */
   answerRawFormat(format: RawPcmFormat | null): void;

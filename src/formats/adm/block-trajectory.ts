@@ -72,7 +72,8 @@ export function createTrajectoryBuilder(): TrajectoryBuilder {
   const thinner = createKeyframeThinner();
   let previous: { block: AdmBlock; state: SourceState; arrivalMs: number; endMs: number } | null = null;
 
-  function addIntermediatePoints(from: AdmBlock, to: AdmBlock, movementMs: number): void {
+  function addIntermediatePoints(from: AdmBlock, to: AdmBlock, departureMs: number, arrivalMs: number): void {
+    const movementMs = arrivalMs - departureMs;
     if (from.isCartesian !== to.isCartesian) return;
     const delta = getDisplacement(from, to);
     const extent = Math.max(Math.abs(delta[0]), Math.abs(delta[1]), Math.abs(delta[2]));
@@ -90,7 +91,7 @@ export function createTrajectoryBuilder(): TrajectoryBuilder {
         coordinates: [first, second, third],
         gain,
       });
-      thinner.addPoint(to.startMs + movementMs * fraction, state);
+      thinner.addPoint(departureMs + movementMs * fraction, state);
     }
   }
 
@@ -109,8 +110,8 @@ export function createTrajectoryBuilder(): TrajectoryBuilder {
       } else if (movementMs >= MIN_MOVEMENT_MS && movementMs !== Infinity) {
         const isStep = block.isCartesian && block.startMs - previous.arrivalMs <= MAX_STEP_HOLD_MS;
         if (!isStep) thinner.addPoint(block.startMs, previous.state);
-        addIntermediatePoints(previous.block, block, movementMs);
         arrivalMs += movementMs;
+        addIntermediatePoints(previous.block, block, isStep ? previous.arrivalMs : block.startMs, arrivalMs);
         thinner.addPoint(arrivalMs, state);
       } else if (block.gain !== previous.block.gain || getDisplacement(previous.block, block).some(Boolean)) {
         thinner.addJump(block.startMs, state);

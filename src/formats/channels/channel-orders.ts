@@ -22,14 +22,13 @@ export function findChannelOrders(layoutName: LayoutName): ChannelOrder[] {
   return orders.filter((_, index) => sequences.indexOf(sequences[index]) === index);
 }
 
-/** Gives `label` to the channel. The channel that had it takes this channel's former label. */
-export function assignLabel(
+export function swapLabels(
   labels: readonly ChannelLabel[],
-  channelIndex: number,
-  label: ChannelLabel,
+  firstIndex: number,
+  secondIndex: number,
 ): ChannelLabel[] {
-  return labels.map((current, index) => {
-    if (index === channelIndex) return label;
-    return current === label ? labels[channelIndex] : current;
-  });
+  const swapped = [...labels];
+  swapped[firstIndex] = labels[secondIndex];
+  swapped[secondIndex] = labels[firstIndex];
+  return swapped;
 }

@@ -5,6 +5,7 @@ import type { Credit } from '@/library/work';
 
 import type { ByteReader } from '../byte-reader';
 import { EMPTY_TAGS, type MediaTags, type ProbedMedia } from '../probed-media';
+import { CREDIT_ROLES } from './credit-roles';
 import { parseMetadata } from './parse-metadata';
 import { readStreamTags, type StreamTags } from './stream-tags';
 
@@ -15,22 +16,6 @@ const MAX_ARTWORK_BYTE_COUNT = MAX_ARTWORK_MEBIBYTES * 1024 * 1024;
 /** The tag that holds the artwork also holds text. */
 const MAX_TAG_BYTE_COUNT = MAX_ARTWORK_BYTE_COUNT + 1024 * 1024;
 const NO_TAGS: FileTags = { tags: EMPTY_TAGS, artwork: null, encoderGaps: null, channelMask: null };
-
-const CREDIT_ROLES = [
-  ['composers', 'Composer'],
-  ['lyricists', 'Lyricist'],
-  ['writers', 'Writer'],
-  ['arrangers', 'Arranger'],
-  ['conductors', 'Conductor'],
-  ['performer:instrument', 'Performer'],
-  ['producers', 'Producer'],
-  ['engineers', 'Engineer'],
-  ['mixers', 'Mixer'],
-  ['remixers', 'Remixer'],
-  ['djMixers', 'DJ mixer'],
-  ['technicians', 'Technician'],
-  ['directors', 'Director'],
-] as const;
 
 function cleanText(text: string | undefined): string | null {
   return text?.replace(/[\s\0]+/g, ' ').trim() || null;

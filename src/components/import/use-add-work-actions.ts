@@ -1,0 +1,20 @@
+import { useRouter } from 'expo-router';
+
+import type { IconName } from '@/components/ui/icons';
+import { useRuntime } from '@/runtime/runtime-context';
+
+interface AddWorkAction {
+  name: 'importFile' | 'openAddress' | 'hearDemo';
+  icon: IconName;
+  run(): void;
+}
+
+export function useAddWorkActions(): AddWorkAction[] {
+  const { importer } = useRuntime();
+  const router = useRouter();
+  return [
+    { name: 'importFile', icon: 'folder', run: () => void importer.pickFiles() },
+    { name: 'openAddress', icon: 'address', run: () => router.push('/open-address') },
+    { name: 'hearDemo', icon: 'headphones', run: () => void importer.openDemo() },
+  ];
+}

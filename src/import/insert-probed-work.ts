@@ -1,0 +1,22 @@
+import { insertAudioProgram } from '@/db/audio-programs-repository';
+import type { Database } from '@/db/database';
+import { insertPackedMeasurement } from '@/db/measurements-repository';
+import { insertVideoVariants } from '@/db/video-variants-repository';
+import type { ProbedPackage } from '@/formats/package/read-package';
+import type { ProbedMedia } from '@/formats/probed-media';
+import type { Library } from '@/library/library';
+import type { Work } from '@/library/work';
+
+/** Adds the work with its program and, for a package, its variants and measurement, in one transaction. */
+export function insertProbedWork(
+  { database, library }: { database: Database; library: Pick<Library, 'addWork'> },
+  work: Work,
+  media: ProbedMedia | ProbedPackage,
+): void {
+  library.addWork(work, () => {
+    insertAudioProgram(database, work.id, media);
+    if (!('videoVariants' in media)) return;
+    insertVideoVariants(database, work.id, media.videoVariants);
+    if (media.measurement) insertPackedMeasurement(database, work.id, media.measurement);
+  });
+}
