@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
-import { startFrameLoop } from '@/monitor/frame-loop';
+import { useAnimationFrames } from '@/components/ui/use-animation-frames';
 import { advanceLevel, readSource } from '@/monitor/source-reading';
 import { useRuntime } from '@/runtime/runtime-context';
 import { SOURCE_STRIDE } from '@/services/spatial-renderer';
@@ -17,20 +17,18 @@ import { useSourceValues } from './use-source-values';
 const FIGURE_INTERVAL_MS = 500;
 
 function useMeterLevels(sourceCount: number, isActive: boolean): SharedValue<number[]> {
-  const { monitor, services } = useRuntime();
+  const { monitor } = useRuntime();
   const sharedLevels = useSharedValue<number[]>([]);
-  useEffect(() => {
-    if (!isActive) return undefined;
-    let levels = new Array<number>(sourceCount).fill(0);
-    return startFrameLoop(services.device, (elapsedMs) => {
-      const values = monitor.getFrameState().snapshot?.sources;
-      const nextLevels = levels.map((level, index) =>
-        advanceLevel(level, values?.[index * SOURCE_STRIDE + 3] ?? 0, elapsedMs),
-      );
-      if (nextLevels.some((level, index) => level !== levels[index])) sharedLevels.set(nextLevels);
-      levels = nextLevels;
-    });
-  }, [isActive, monitor, services.device, sharedLevels, sourceCount]);
+  // Reading a shared value blocks the JS thread, so it keeps its own copy.
+  const levels = useRef<number[]>([]);
+  useAnimationFrames((elapsedMs) => {
+    const values = monitor.getFrameState().snapshot?.sources;
+    const nextLevels = Array.from({ length: sourceCount }, (_, index) =>
+      advanceLevel(levels.current[index] ?? 0, values?.[index * SOURCE_STRIDE + 3] ?? 0, elapsedMs),
+    );
+    if (nextLevels.some((level, index) => level !== levels.current[index])) sharedLevels.set(nextLevels);
+    levels.current = nextLevels;
+  }, isActive);
   return sharedLevels;
 }
 

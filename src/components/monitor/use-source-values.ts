@@ -1,25 +1,22 @@
-import { useEffect, useState } from 'react';
+import { useRef, useState } from 'react';
 
-import { startFrameLoop } from '@/monitor/frame-loop';
+import { useAnimationFrames } from '@/components/ui/use-animation-frames';
 import { useRuntime } from '@/runtime/runtime-context';
 
 const NO_VALUES = new Float32Array();
 
 /** Returns `RenderSnapshot.sources`, refreshed slowly enough for figures to be read. */
 export function useSourceValues(intervalMs: number, isActive: boolean): Float32Array {
-  const { monitor, services } = useRuntime();
+  const { monitor } = useRuntime();
   const [values, setValues] = useState(NO_VALUES);
+  const ageMs = useRef(0);
 
-  useEffect(() => {
-    if (!isActive) return undefined;
-    let ageMs = 0;
-    return startFrameLoop(services.device, (elapsedMs) => {
-      ageMs += elapsedMs;
-      if (ageMs < intervalMs) return;
-      ageMs = 0;
-      setValues(monitor.getFrameState().snapshot?.sources.slice() ?? NO_VALUES);
-    });
-  }, [intervalMs, isActive, monitor, services.device]);
+  useAnimationFrames((elapsedMs) => {
+    ageMs.current += elapsedMs;
+    if (ageMs.current < intervalMs) return;
+    ageMs.current = 0;
+    setValues(monitor.getFrameState().snapshot?.sources.slice() ?? NO_VALUES);
+  }, isActive);
 
   return values;
 }

@@ -1,20 +1,17 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Text } from '@/components/ui/text';
+import { useAnimationFrames } from '@/components/ui/use-animation-frames';
 import { useFormatters } from '@/i18n/use-formatters';
-import { startFrameLoop } from '@/monitor/frame-loop';
 import { useRuntime } from '@/runtime/runtime-context';
 
 function ElapsedTime({ durationMs }: { durationMs: number }): ReactElement {
-  const { playback, services } = useRuntime();
+  const { playback } = useRuntime();
   const { formatDuration } = useFormatters();
   const [seconds, setSeconds] = useState(0);
-  useEffect(
-    () => startFrameLoop(services.device, () => setSeconds(Math.floor(playback.getPositionMs() / 1000))),
-    [playback, services.device],
-  );
+  useAnimationFrames(() => setSeconds(Math.floor(playback.getPositionMs() / 1000)));
   return (
     <Text variant="meta" color="onSurfaceVariant" isTabular maxFontSizeMultiplier={1.3}>
       {`${formatDuration(seconds * 1000)} / ${formatDuration(durationMs)}`}

@@ -5,14 +5,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 
 import { useOpenOutputPicker } from './use-output';
 
-interface OtherDeviceSheetProps {
-  isOpen: boolean;
-  /** Called when the user goes on to the system's picker. */
-  onConfirm?(): void;
-  onClose(): void;
-}
-
-export function OtherDeviceSheet({ isOpen, onConfirm, onClose }: OtherDeviceSheetProps): ReactElement {
+export function OtherDeviceSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const openPicker = useOpenOutputPicker();
   return (
@@ -21,10 +14,7 @@ export function OtherDeviceSheet({ isOpen, onConfirm, onClose }: OtherDeviceShee
       title={t('output.otherDevice')}
       message={t('output.lostNote')}
       confirmLabel={t('output.choose')}
-      onConfirm={() => {
-        onConfirm?.();
-        openPicker();
-      }}
+      onConfirm={openPicker}
       onClose={onClose}
     />
   );

@@ -1,4 +1,10 @@
-import { computeAxes, IDENTITY, type Vector } from '@/head-tracking/quaternion';
+import {
+  computeAxes,
+  convertAnglesToQuaternion,
+  convertQuaternionToAngles,
+  RADIANS_PER_DEGREE,
+  type Vector,
+} from '@/head-tracking/quaternion';
 import type { Quaternion } from '@/services/spatial-renderer';
 
 import { ROOM_COLORS } from '../palette';
@@ -9,6 +15,7 @@ import type { Graphics, MonitorCanvas } from './graphics';
 export const HEAD_RADIUS_UNITS = 0.135;
 /** In head radii. It holds the head and the shoulders from every direction. */
 const BUST_RADIUS = 3;
+const MAX_NECK_TURN_DEGREES = 50;
 const GAZE_ANGLE_DEGREES = 44;
 const UNIT_SQUARE = { x: -1, y: -1, width: 2, height: 2 };
 
@@ -24,6 +31,14 @@ function computeViewAxes(orientation: Quaternion, { right, up, forward }: Projec
     computeDotProduct(axis, up),
     computeDotProduct(axis, forward),
   ]);
+}
+
+/** The shoulders lag behind a small turn of the head and follow a large one, as on a swivel chair. */
+function computeShoulderOrientation(headOrientation: Quaternion): Quaternion {
+  const { yawDegrees } = convertQuaternionToAngles(headOrientation);
+  return convertAnglesToQuaternion({
+    yawDegrees: yawDegrees - MAX_NECK_TURN_DEGREES * Math.sin(yawDegrees * RADIANS_PER_DEGREE),
+  });
 }
 
 export function createListenerPainter(graphics: Graphics): ListenerPainter {
@@ -47,7 +62,7 @@ export function createListenerPainter(graphics: Graphics): ListenerPainter {
       const radiusPixels = HEAD_RADIUS_UNITS * projection.pixelsPerUnit;
       const fill = graphics.getListenerFill([
         ...computeViewAxes(orientation, projection),
-        ...computeViewAxes(IDENTITY, projection),
+        ...computeViewAxes(computeShoulderOrientation(orientation), projection),
         0.6 / radiusPixels,
       ]);
       projection.project(0, 0, 0, centre);

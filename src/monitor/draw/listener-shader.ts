@@ -47,7 +47,9 @@ float measureSkin(float3 h, float3 b) {
   float neck = measureCapsule(b, float3(-0.08, 0.0, -0.5), float3(-0.16, 0.0, -1.5), 0.38);
   float shoulders = measureCapsule(b, float3(-0.14, 0.0, -1.75), float3(-0.18, 1.2, -1.98), 0.42);
   float chest = measureEllipsoid(b - float3(-0.06, 0.0, -2.4), float3(0.66, 1.3, 0.95));
-  return blend(d, blend(blend(neck, shoulders, 0.4), chest, 0.3), 0.12);
+  float body = blend(neck, shoulders, 0.4);
+  body = blend(body, chest, 0.3);
+  return blend(d, body, 0.12);
 }
 
 float measure(float3 p) {
