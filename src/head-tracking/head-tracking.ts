@@ -57,6 +57,7 @@ export function createHeadTracking({ services, settings, output }: HeadTrackingD
   let mayRequestPermission = false;
   /** The attitude that counts as the front. Null until the next sample sets it. */
   let reference: Quaternion | null = null;
+  let latestAttitude: Quaternion | null = null;
   let previousTimestampMs = 0;
 
   function updateState(): void {
@@ -66,6 +67,7 @@ export function createHeadTracking({ services, settings, output }: HeadTrackingD
     const isTracking = isRequested && status === 'available';
     if (isTracking !== store.getState().isTracking) {
       reference = null;
+      latestAttitude = null;
       pose.easeToFront();
       store.setState({ isTracking, isTurnedManually: false });
     }
@@ -88,12 +90,13 @@ export function createHeadTracking({ services, settings, output }: HeadTrackingD
     } else if (settings.store.getState().slowRecentre) {
       reference = advanceSlowRecentre(reference, attitude, sample.timestampMs - previousTimestampMs);
     }
+    latestAttitude = attitude;
     previousTimestampMs = sample.timestampMs;
     pose.setOrientation(computeRelativeOrientation(reference, attitude));
   }
 
   function recentre(): void {
-    reference = null;
+    reference = latestAttitude;
     pose.easeToFront();
     store.setState({ isTurnedManually: false });
   }

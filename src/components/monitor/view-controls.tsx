@@ -9,6 +9,8 @@ import { Text } from '@/components/ui/text';
 import { useRuntime } from '@/runtime/runtime-context';
 import { SPACING } from '@/theme/tokens';
 
+const PLAN_PRESETS = ['top', 'side'] as const;
+
 export function ViewSwitch(): ReactElement {
   const { t } = useTranslation();
   const { monitor } = useRuntime();
@@ -62,7 +64,7 @@ export function PresetControls(): ReactElement {
   if (currentPreset === 'head') return <HeadViewControl />;
   return (
     <View style={styles.presets}>
-      {(['top', 'side'] as const).map((preset) => (
+      {PLAN_PRESETS.map((preset) => (
         <Chip
           key={preset}
           role="switch"
