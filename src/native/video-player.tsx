@@ -28,14 +28,18 @@ function openSession(uri: string): VideoSession {
   // Reading `player.currentTime` blocks on Android.
   let positionMs = 0;
 
+  function emitReady(): void {
+    emit({ type: 'ready', durationMs: player.duration > 0 ? player.duration * 1000 : Infinity });
+  }
+
   const subscriptions = [
     player.addListener('statusChange', ({ status, error }) => {
       if (status === 'loading') emit({ type: 'waiting' });
       if (status === 'error') emit({ type: 'error', message: error?.message ?? `cannot play ${uri}` });
-      if (status === 'readyToPlay') {
-        emit({ type: 'ready', durationMs: player.duration > 0 ? player.duration * 1000 : Infinity });
-      }
+      if (status === 'readyToPlay') emitReady();
     }),
+    // On Android a seek to the end leads from `loading` to `idle`, without `readyToPlay`.
+    player.addListener('playToEnd', emitReady),
     // Android plays a file whose video codec it lacks without a picture and without an error.
     player.addListener('sourceLoad', ({ availableVideoTracks }) => {
       if (availableVideoTracks.length > 0 && !availableVideoTracks.some((track) => track.isSupported)) {

@@ -101,8 +101,9 @@ export function createPictureSync({
     if (phase.name === 'starting') {
       // Until the seek finishes, a player reports either the cue or its position from before the seek.
       const movementMs = positionMs - phase.cueMs;
-      const maxMovementMs = getNowMs() - phase.sinceMs + MIN_CORRECTED_DRIFT_MS;
-      if (movementMs < MIN_MOVEMENT_MS || movementMs > maxMovementMs) return;
+      const elapsedMs = getNowMs() - phase.sinceMs;
+      const hasStarted = movementMs >= MIN_MOVEMENT_MS && movementMs <= elapsedMs + MIN_CORRECTED_DRIFT_MS;
+      if (!hasStarted && elapsedMs < MAX_SEEK_LEAD_MS) return;
       seekLeadMs = adaptSeekLeadMs(seekLeadMs, -driftMs);
       phase = { name: 'following' };
       status.hasFrame = true;
@@ -162,7 +163,9 @@ export function createPictureSync({
 
       const hasFilmEnded = clock.positionMs - clock.latencyMs >= durationMs;
       const hasPlayerStopped = !status.isWaiting && getNowMs() - lastActivityMs > POSITION_TIMEOUT_MS;
-      if (!clock.isRunning || hasFilmEnded || hasPlayerStopped) applyRate(0);
+      const isAtRest = !clock.isRunning || hasFilmEnded;
+      if (isAtRest && !status.isWaiting) status.hasFrame = true;
+      if (isAtRest || hasPlayerStopped) applyRate(0);
       else if (rate === 0) applyRate(1);
     },
   };

@@ -37,6 +37,8 @@ export interface VideoState {
   picture: PictureState;
   /** A player draws to one view: the external display's, or else the one attached last. */
   activeView: PictureView | null;
+  /** Null unless the user is dragging on the energy curve. */
+  scrubPositionMs: number | null;
 }
 
 export interface Video {
@@ -76,12 +78,12 @@ export function createVideo(dependencies: VideoDependencies): Video {
     variant: null,
     picture: { status: 'idle' },
     activeView: null,
+    scrubPositionMs: null,
   }));
 
   let views: PictureView[] = [];
   let picturePlayback: PicturePlayback | null = null;
   let loadedAtMs = 0;
-  let scrubPositionMs: number | null = null;
   let unloadTimer: ReturnType<typeof setTimeout> | undefined;
 
   function getMasterClock(): MasterClock {
@@ -107,7 +109,7 @@ export function createVideo(dependencies: VideoDependencies): Video {
       videoPlayer,
       getMasterClock,
       resolveUri: (options) => streams.resolveVariant(work, variant, options),
-      getHold: () => (device.isInForeground() ? scrubPositionMs : 'background'),
+      getHold: () => (device.isInForeground() ? store.getState().scrubPositionMs : 'background'),
       classifyPlayerError: () => (isRemote && network.getType() === 'none' ? 'offline' : 'unplayable'),
       onState(picture) {
         if (!shallow(picture, store.getState().picture)) store.setState({ picture });
@@ -136,15 +138,27 @@ export function createVideo(dependencies: VideoDependencies): Video {
 
   function resetForWork(work: Work | null): void {
     unload();
-    scrubPositionMs = null;
-    store.setState({ variants: work ? listPlayableVariants(streams, work) : [], manualVariantId: null });
+    store.setState({
+      variants: work ? listPlayableVariants(streams, work) : [],
+      manualVariantId: null,
+      scrubPositionMs: null,
+    });
     applySizeRule();
+  }
+
+  function scrubTo(scrubPositionMs: number | null): void {
+    if (scrubPositionMs === store.getState().scrubPositionMs) return;
+    store.setState({ scrubPositionMs });
+    picturePlayback?.reposition();
   }
 
   function setViews(nextViews: PictureView[]): void {
     views = nextViews;
     clearTimeout(unloadTimer);
-    store.setState({ activeView: views.find((view) => view.isExternal) ?? views.at(-1) ?? null });
+    const activeView = views.find((view) => view.isExternal) ?? views.at(-1) ?? null;
+    store.setState({ activeView });
+    // A scrubber that is unmounted in mid-drag never reports the release.
+    scrubTo(null);
     if (views.length === 0) unloadTimer = setTimeout(unload, UNLOAD_DELAY_MS);
     else if (!picturePlayback) applySizeRule();
   }
@@ -169,6 +183,7 @@ export function createVideo(dependencies: VideoDependencies): Video {
   return {
     store,
     actuals,
+    scrubTo,
     retry: applySizeRule,
     getDriftMs: () => picturePlayback?.getDriftMs() ?? null,
     getTransferStats: async () => picturePlayback?.getTransferStats() ?? null,
@@ -181,12 +196,6 @@ export function createVideo(dependencies: VideoDependencies): Video {
     selectVariant(manualVariantId) {
       store.setState({ manualVariantId });
       applySizeRule();
-    },
-
-    scrubTo(positionMs) {
-      if (positionMs === scrubPositionMs) return;
-      scrubPositionMs = positionMs;
-      picturePlayback?.reposition();
     },
   };
 }

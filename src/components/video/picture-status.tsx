@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { Chip } from '@/components/ui/chip';
@@ -12,9 +13,8 @@ import { useRuntime } from '@/runtime/runtime-context';
 import { MEDIA_COLORS, SPACING } from '@/theme/tokens';
 import type { PictureFailure } from '@/video/picture-state';
 
-function Centered({ children }: { children: ReactNode }): ReactElement {
-  return <View style={[styles.fill, styles.centered]}>{children}</View>;
-}
+/** A seek or a size switch is over before the spinner appears. */
+const SPINNER_DELAY_MS = 500;
 
 function FailureMessage({ failure }: { failure: PictureFailure }): ReactElement {
   const { t } = useTranslation();
@@ -86,13 +86,13 @@ export function PictureStatus(): ReactElement | null {
   }
   if (isShowing) return null;
   return (
-    <Centered>
+    <Animated.View entering={FadeIn.delay(SPINNER_DELAY_MS)} style={[styles.fill, styles.centered]}>
       <ActivityIndicator
         aria-label={t('common.loading')}
         size="large"
         color={MEDIA_COLORS.secondaryContent}
       />
-    </Centered>
+    </Animated.View>
   );
 }
 

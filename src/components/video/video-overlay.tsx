@@ -33,10 +33,9 @@ interface VideoOverlayProps {
   tools: ReactNode;
   /** Why there is no picture, if there is none. */
   message: ReactNode;
-  onScrubbingChange(isScrubbing: boolean): void;
 }
 
-export function VideoOverlay({ work, tools, message, onScrubbingChange }: VideoOverlayProps): ReactElement {
+export function VideoOverlay({ work, tools, message }: VideoOverlayProps): ReactElement {
   const { t } = useTranslation();
   const { getArtistLabel } = useWorkLabels();
   const { isWide, isLandscape, gutter } = useWindowLayout();
@@ -81,7 +80,7 @@ export function VideoOverlay({ work, tools, message, onScrubbingChange }: VideoO
       <View style={styles.footer}>
         <ProblemBanner work={work} />
         {!isWide && toolRow}
-        <VideoTimeline work={work} onScrubbingChange={onScrubbingChange} />
+        <VideoTimeline work={work} />
       </View>
     </Animated.View>
   );

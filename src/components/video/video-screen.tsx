@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { DisplayContentButton } from '@/components/output/display-content-button';
 import { HeadTrackingButton } from '@/components/output/head-tracking-button';
@@ -11,6 +12,7 @@ import { usePlaybackProblem } from '@/components/player/use-playback-problem';
 import { IconButton } from '@/components/ui/icon-button';
 import { useGoBack } from '@/components/ui/screen';
 import type { Work } from '@/library/work';
+import { useRuntime } from '@/runtime/runtime-context';
 import { DarkScheme } from '@/theme/theme-provider';
 import { MEDIA_COLORS } from '@/theme/tokens';
 import { useWindowLayout } from '@/theme/use-window-layout';
@@ -30,7 +32,7 @@ function FullScreenPicture({ work, isFocused }: { work: Work; isFocused: boolean
   const hasSoundProblem = (usePlaybackProblem()?.kind ?? 'buffering') !== 'buffering';
   const message = usePictureMessage();
   const [isSizePickerOpen, setIsSizePickerOpen] = useState(false);
-  const [isScrubbing, setIsScrubbing] = useState(false);
+  const isScrubbing = useStore(useRuntime().video.store, (state) => state.scrubPositionMs !== null);
   const overlay = useOverlayVisibility(isPlaying && isFocused && !isSizePickerOpen && !isScrubbing);
   const landscapeLock = useLandscapeLock();
   const isOverlayVisible = overlay.isVisible || message !== null || hasSoundProblem;
@@ -76,11 +78,7 @@ function FullScreenPicture({ work, isFocused }: { work: Work; isFocused: boolean
         style={StyleSheet.absoluteFill}
         onPress={overlay.toggle}
       />
-      {isOverlayVisible ? (
-        <VideoOverlay work={work} tools={tools} message={message} onScrubbingChange={setIsScrubbing} />
-      ) : (
-        <PictureStatus />
-      )}
+      {isOverlayVisible ? <VideoOverlay work={work} tools={tools} message={message} /> : <PictureStatus />}
     </View>
   );
 }

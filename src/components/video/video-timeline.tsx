@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EnergyScrubber } from '@/components/energy/energy-scrubber';
+import { PlaybackScrubber } from '@/components/player/playback-scrubber';
 import { VolumeControl } from '@/components/player/volume-control';
 import { LeftToRightView } from '@/components/ui/layout-direction';
 import { Text } from '@/components/ui/text';
@@ -23,29 +23,11 @@ function TimeLabel({ durationMs }: { durationMs: number }): ReactElement {
   );
 }
 
-interface VideoTimelineProps {
-  work: Work;
-  onScrubbingChange(isScrubbing: boolean): void;
-}
-
 /** The energy curve, the time and the volume. */
-export function VideoTimeline({ work, onScrubbingChange }: VideoTimelineProps): ReactElement {
-  const { playback, video } = useRuntime();
+export function VideoTimeline({ work }: { work: Work }): ReactElement {
   return (
     <View>
-      <EnergyScrubber
-        work={work}
-        tone="overVideo"
-        hasTimeLabels={false}
-        getPositionMs={playback.getPositionMs}
-        onScrubStart={() => onScrubbingChange(true)}
-        onScrub={video.scrubTo}
-        onScrubEnd={(positionMs) => {
-          playback.seek(positionMs);
-          video.scrubTo(null);
-          onScrubbingChange(false);
-        }}
-      />
+      <PlaybackScrubber work={work} tone="overVideo" hasTimeLabels={false} />
       <LeftToRightView style={styles.row}>
         <TimeLabel durationMs={work.durationMs} />
         <VolumeControl isOverMedia style={styles.volume} />

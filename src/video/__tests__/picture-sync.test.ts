@@ -145,3 +145,18 @@ it('restarts a player that the system paused', () => {
   jest.advanceTimersByTime(8000);
   expect(Math.abs(getDriftMs())).toBeLessThan(45);
 });
+
+it('shows a frame when the sound pauses before the picture has moved', () => {
+  const { sync, setSound } = startPlayback({ settleMs: 220 });
+  setSound(false);
+  jest.advanceTimersByTime(1000);
+  expect(sync.getStatus().hasFrame).toBe(true);
+});
+
+it('seeks again when a seek never takes effect', () => {
+  const { session, injectDrift, getDriftMs } = startPlayback();
+  jest.spyOn(session, 'seek').mockImplementationOnce(() => {});
+  injectDrift(5000);
+  jest.advanceTimersByTime(15_000);
+  expect(Math.abs(getDriftMs())).toBeLessThan(40);
+});
