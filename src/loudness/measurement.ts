@@ -36,7 +36,9 @@ export type Measurement = z.infer<typeof measurementSchema>;
 
 /** Returns the peak-to-loudness ratio, or null if either term is undefined. */
 export function computePlrLu({ truePeakDbtp, integratedLufs }: Measurement): number | null {
-  return truePeakDbtp === null || integratedLufs === null ? null : truePeakDbtp - integratedLufs;
+  return truePeakDbtp === null || integratedLufs === null
+    ? null
+    : roundToDecimals(truePeakDbtp - integratedLufs, 2);
 }
 
 export function roundToDecimals(value: number, decimalCount: number): number {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describeCreditRole } from '@/components/import/describe-credit-role';
 import { Group, ValueTile } from '@/components/ui/group';
 import type { Work } from '@/library/work';
 
@@ -20,7 +21,7 @@ export function AboutGroups({ work }: { work: Work }): ReactElement {
       {work.credits.length > 0 && (
         <Group title={t('info.credits')}>
           {work.credits.map(({ role, name }, index) => (
-            <ValueTile key={index} label={role} value={name} />
+            <ValueTile key={index} label={describeCreditRole(t, role)} value={name} />
           ))}
         </Group>
       )}

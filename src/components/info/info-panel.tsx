@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { FormatDetails } from '@/components/import/format-details';
 import { Group } from '@/components/ui/group';
 import { LinkRow } from '@/components/ui/row';
 import { VideoStatsGroup } from '@/components/video/video-stats-group';
@@ -65,6 +66,7 @@ export function InfoPanel({ work, bottomInset = 0 }: InfoPanelProps): ReactEleme
           onPress={() => router.push('/delivery-check')}
         />
       </Group>
+      <FormatDetails work={work} />
       {sources && <SourceMeters sources={sources} />}
       <VideoStatsGroup />
       <AboutGroups work={work} />

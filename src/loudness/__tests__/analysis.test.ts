@@ -43,6 +43,11 @@ describe('channels', () => {
     });
   });
 
+  it('sums two beds in the loudspeaker that they share', async () => {
+    const { integratedLufs } = await measureTracks(createChannels(['L', 'L']), [TONE, TONE]);
+    expectWithin(integratedLufs, FRONT_LUFS + 6.02, 0.02);
+  });
+
   it('lists the silent channels', async () => {
     expect((await measureChannelAlone(LAYOUTS['5.1'], 'C')).silentSourceIndices).toEqual([0, 1, 3, 4, 5]);
   });
