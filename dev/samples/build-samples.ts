@@ -3,7 +3,10 @@ import { existsSync } from 'node:fs';
 import { copyFile, mkdir, readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import type { LoudnessAnalyzer } from '@/services/loudness-analyzer';
+
 import { writePackageFile, type VideoContent } from '../../tools/media/pack/write-package-file';
+import { createAnalyzer } from '../../tools/media/pack/create-analyzer';
 import { SAMPLE_ORIGIN } from '../sample-server/sample-address';
 import { encodeChannelMix } from './channel-mix';
 import { createPackageContent } from './object-mix';
@@ -30,7 +33,6 @@ const CHANNEL_WORKS = {
 const OBJECT_WORKS = {
   'fireflies.smxd': composeFireflies,
   'glass-orbit.smxd': composeGlassOrbit,
-  'slow-carousel.smxd': composeCarousel,
 };
 
 const FILM_SIZES = [
@@ -55,7 +57,7 @@ async function hashSources(): Promise<string> {
   return hash.digest('hex');
 }
 
-async function writeAurora(outputDirectory: string): Promise<void> {
+async function writeAurora(outputDirectory: string, analyzer: LoudnessAnalyzer): Promise<void> {
   const content = createPackageContent(composeAurora());
   const videos: VideoContent[] = [];
   for (const size of FILM_SIZES) {
@@ -67,7 +69,9 @@ async function writeAurora(outputDirectory: string): Promise<void> {
   }
   const linkedVideos = videos.map((video) => ({ ...video, uri: path.basename(video.filePath) }));
   await writePackageFile({ ...content, videos }, path.join(outputDirectory, 'aurora-embedded.smxv'));
-  await writePackageFile({ ...content, videos: linkedVideos }, path.join(outputDirectory, 'aurora.smxv'));
+  await writePackageFile({ ...content, videos: linkedVideos }, path.join(outputDirectory, 'aurora.smxv'), {
+    analyzer,
+  });
 }
 
 /** Synthesizes the preview's sample works and their `index.json`, unless they are up to date. */
@@ -83,7 +87,14 @@ export async function buildSamples(outputDirectory: string): Promise<void> {
   for (const [fileName, compose] of Object.entries(OBJECT_WORKS)) {
     await writePackageFile(createPackageContent(compose()), path.join(outputDirectory, fileName));
   }
-  await writeAurora(outputDirectory);
+  // Only the streamed samples need a packed measurement. The app measures an imported one itself.
+  const analyzer = createAnalyzer();
+  await writePackageFile(
+    createPackageContent(composeCarousel()),
+    path.join(outputDirectory, 'slow-carousel.smxd'),
+    { analyzer },
+  );
+  await writeAurora(outputDirectory, analyzer);
   await writeFile(path.join(outputDirectory, 'index.json'), JSON.stringify(INDEX));
   await writeFile(hashPath, sourcesHash);
 }

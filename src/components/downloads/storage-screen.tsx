@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteWorkSheet } from '@/components/library/delete-work-sheet';
 import { useRunAction } from '@/components/library/use-run-action';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Group } from '@/components/ui/group';
@@ -17,7 +18,7 @@ import { useStorageUsage } from './use-storage-usage';
 
 export function StorageScreen(): ReactElement {
   const { t } = useTranslation();
-  const { downloads, library, playback, streams } = useRuntime();
+  const { downloads, playback, streams } = useRuntime();
   const runAction = useRunAction();
   const usage = useStorageUsage();
   const { createSection, sheets } = useDownloadRows();
@@ -80,17 +81,7 @@ export function StorageScreen(): ReactElement {
         onConfirm={() => runAction(() => usage.downloads.workIds.forEach(downloads.clear))}
         onClose={() => setIsRemovingAll(false)}
       />
-      {workToDelete && (
-        <ConfirmSheet
-          isOpen
-          isDestructive
-          title={t('library.menu.deleteTitle', { title: workToDelete.title })}
-          message={t('library.menu.deleteMessage')}
-          confirmLabel={t('common.delete')}
-          onConfirm={() => runAction(() => library.deleteWork(workToDelete.id))}
-          onClose={() => setWorkToDelete(null)}
-        />
-      )}
+      {workToDelete && <DeleteWorkSheet work={workToDelete} onClose={() => setWorkToDelete(null)} />}
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ export interface EncodedSegment {
 }
 
 interface QuantizedTrack {
-  samples: Int32Array;
+  samples: Int32Array<ArrayBuffer>;
   isSilent: boolean;
   clippedSampleCount: number;
 }
@@ -28,11 +28,13 @@ function quantizeTrack(track: Float32Array, bitDepth: BitDepth): QuantizedTrack 
   let usedBits = 0;
   let clippedSampleCount = 0;
   for (let index = 0; index < track.length; index++) {
-    if (Math.abs(track[index]) > 1) clippedSampleCount++;
-    samples[index] = Math.max(
-      -fullScale,
-      Math.min(fullScale - 1, Math.floor(track[index] * fullScale + 0.5)),
-    );
+    const value = Math.floor(track[index] * fullScale + 0.5);
+    if (value >= -fullScale && value < fullScale) {
+      samples[index] = value;
+    } else if (!Number.isNaN(value)) {
+      samples[index] = value < 0 ? -fullScale : fullScale - 1;
+      if (value !== fullScale) clippedSampleCount++;
+    }
     usedBits |= samples[index];
   }
   return { samples, isSilent: usedBits === 0, clippedSampleCount };

@@ -2,13 +2,17 @@ import createFlac from 'libflacjs';
 
 import { concatBytes } from '@/formats/bytes';
 
-/** Level 8 is about 1 % smaller and takes three times as long. */
+/** libFLAC's default. */
 const COMPRESSION_LEVEL = 5;
 
 export type BitDepth = 16 | 24;
 
 /** Returns a complete mono FLAC stream. */
-export type FlacEncoder = (samples: Int32Array, sampleRate: number, bitDepth: BitDepth) => Uint8Array;
+export type FlacEncoder = (
+  samples: Int32Array<ArrayBuffer>,
+  sampleRate: number,
+  bitDepth: BitDepth,
+) => Uint8Array;
 
 /** The Wasm build predates Node's `fetch`: when it sees one, it passes it a file path and fails to load. */
 function loadLibrary(): createFlac.Flac {

@@ -7,8 +7,8 @@ import { withReader, type FileSystem } from '@/services/file-system';
 import { mp4VideoProbe } from '@/video/mp4-video-probe';
 
 import { createNodeFileSystem, toFileUri } from '../../node-file-system';
-import { createOfflineEngine } from '../../wasm/offline-engine';
 import { openMedia } from '../open-media';
+import { createAnalyzer } from './create-analyzer';
 import { createContent } from './create-content';
 import { parseDescription, readDescription, type Description } from './description';
 import type { BitDepth } from './flac-encoder';
@@ -110,7 +110,7 @@ export async function packFile(
           : videos,
       },
       outputPath,
-      { analyzer: createOfflineEngine(fileSystem.readInto).loudnessAnalyzer, onProgress: options.onProgress },
+      { analyzer: createAnalyzer(), onProgress: options.onProgress },
     );
   } finally {
     closers.forEach((close) => close());
