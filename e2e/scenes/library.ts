@@ -13,6 +13,7 @@ import {
   openMenu,
   openNewPlaylist,
   updateWork,
+  waitForArtwork,
 } from '../support/library';
 import type { Scene } from '../support/scene';
 
@@ -61,6 +62,7 @@ function createScene(name: string, ...steps: ((page: Page) => Promise<unknown>)[
     name,
     async arrange(page) {
       for (const step of steps) await step(page);
+      await waitForArtwork(page);
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { getWorkId, navigate } from './app';
 
@@ -74,4 +74,9 @@ export async function handOverText(page: Page, text: string): Promise<void> {
     fileSystem.files.set(uri, new TextEncoder().encode(content));
     incomingFiles.handOver([{ uri, name: '', isTemporary: true }]);
   }, text);
+}
+
+/** Waits until no artwork on screen is still being painted. */
+export async function waitForArtwork(page: Page): Promise<void> {
+  await expect(page.getByTestId('pending-artwork')).toHaveCount(0, { timeout: 60_000 });
 }

@@ -41,6 +41,12 @@ export interface ArtworkDependencies {
   };
 }
 
+interface PaintJob {
+  /** One per request. The job is skipped if all are aborted before its turn. */
+  signals: (AbortSignal | undefined)[];
+  result: Promise<string | null>;
+}
+
 /** The main colour of a work's generated artwork, which is known without painting it. */
 export function getContourColor(workId: string): string {
   return convertHueToColor(getContourHues(workId).base);
@@ -48,7 +54,8 @@ export function getContourColor(workId: string): string {
 
 export function createArtwork({ library, services }: ArtworkDependencies): Artwork {
   const { fileSystem, artworkPainter, device } = services;
-  let lastRequest: Promise<unknown> = Promise.resolve();
+  const jobsByUri = new Map<string, PaintJob>();
+  let lastJobResult: Promise<unknown> = Promise.resolve();
 
   function getCacheUri(workId: string, size: ArtworkSize): string {
     return `${getWorkCacheUri(fileSystem, workId)}/contours-${size}.jpg`;
@@ -78,17 +85,31 @@ export function createArtwork({ library, services }: ArtworkDependencies): Artwo
     return uri;
   }
 
+  function queueJob(workId: string, size: ArtworkSize): PaintJob {
+    const uri = getCacheUri(workId, size);
+    const signals: PaintJob['signals'] = [];
+    const result = lastJobResult.then(async () => {
+      try {
+        return signals.every((signal) => signal?.aborted) ? null : await generateFile(workId, size);
+      } finally {
+        jobsByUri.delete(uri);
+      }
+    });
+    lastJobResult = Promise.allSettled([result]);
+    const job = { signals, result };
+    jobsByUri.set(uri, job);
+    return job;
+  }
+
   return {
     findUri,
 
     async getUri(work, size, signal) {
       const cachedUri = findUri(work, size);
       if (cachedUri !== null) return cachedUri;
-      const request = lastRequest.then(() =>
-        signal?.aborted ? null : (findUri(work, size) ?? generateFile(work.id, size)),
-      );
-      lastRequest = Promise.allSettled([request]);
-      return request;
+      const job = jobsByUri.get(getCacheUri(work.id, size)) ?? queueJob(work.id, size);
+      job.signals.push(signal);
+      return job.result;
     },
 
     async getColor({ id, artworkPath }) {

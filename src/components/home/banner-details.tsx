@@ -42,7 +42,7 @@ export function BannerDetails({ work }: { work: Work }): ReactElement {
   const time = formatDuration(Math.max(0, work.durationMs - resumePositionMs));
   return (
     <View style={styles.details}>
-      <Text variant="meta" color="onSurfaceVariant" numberOfLines={1} style={styles.overline}>
+      <Text variant="meta" numberOfLines={1} style={styles.overline}>
         {joinFacts(getStatusLabel(), getFormatLabel(work))}
       </Text>
       <Text variant="headline" numberOfLines={2}>
@@ -76,7 +76,7 @@ export function BannerDetails({ work }: { work: Work }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  details: { maxWidth: 480, gap: SPACING.xs },
+  details: { maxWidth: 400, gap: SPACING.xs },
   overline: { textTransform: 'uppercase', letterSpacing: 1, fontWeight: '600' },
   progress: { marginTop: SPACING.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },

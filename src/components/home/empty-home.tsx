@@ -18,7 +18,7 @@ export function EmptyHome(): ReactElement {
   const { isLandscape } = useWindowLayout();
   const padding = {
     paddingTop: useSafeAreaInsets().top + SPACING.lg,
-    paddingHorizontal: usePageGutter(),
+    ...usePageGutter(),
     paddingBottom: useBottomClearance(),
   };
   const layout = isLandscape ? landscapeStyles : portraitStyles;
@@ -45,7 +45,7 @@ export function EmptyHome(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, gap: SPACING.md },
+  page: { flexGrow: 1, gap: SPACING.lg },
   room: { position: 'absolute', inset: 0, borderRadius: RADII.sheet, overflow: 'hidden' },
   message: { marginTop: SPACING.sm, marginBottom: SPACING.lg },
 });
@@ -61,7 +61,7 @@ const portraitStyles = StyleSheet.create({
     alignSelf: 'center',
   },
   illustration: { flexGrow: 1, minHeight: 160, maxHeight: 330 },
-  invitation: { paddingHorizontal: SPACING.sm },
+  invitation: { paddingHorizontal: SPACING.xs },
 });
 
 const landscapeStyles = StyleSheet.create({

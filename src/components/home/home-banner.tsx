@@ -6,12 +6,14 @@ import { useStore } from 'zustand';
 
 import { useWorkIds } from '@/components/library/use-library-query';
 import { useWork } from '@/components/library/use-work';
+import { useWorkTint } from '@/components/library/use-work-tint';
 import { WorkArtwork } from '@/components/library/work-artwork';
+import { useDirection } from '@/components/ui/layout-direction';
 import type { Work } from '@/library/work';
 import { useRuntime } from '@/runtime/runtime-context';
 import { applyOpacity } from '@/theme/color-schemes';
-import { useTheme } from '@/theme/theme-provider';
-import { MEDIA_COLORS, SPACING } from '@/theme/tokens';
+import { DarkScheme, useTheme } from '@/theme/theme-provider';
+import { RADII, SPACING } from '@/theme/tokens';
 import { useWindowLayout } from '@/theme/use-window-layout';
 
 import { BannerDetails } from './banner-details';
@@ -20,7 +22,7 @@ import { usePageGutter } from './use-page-gutter';
 
 const HEIGHT = { windowFraction: 0.42, minimum: 280, maximum: 380 };
 /** How far above the text the artwork starts to fade into the page. */
-const FADE_HEIGHT = 96;
+const FADE_HEIGHT = 88;
 
 /** The loaded work, or else the last one played, or else the newest. */
 function useBannerWork(): Work | null {
@@ -30,51 +32,95 @@ function useBannerWork(): Work | null {
   return useWork(currentId ?? lastPlayedId ?? newestId ?? null);
 }
 
-export function HomeBanner(): ReactElement | null {
-  const { colors, isDark } = useTheme();
-  const { height } = useWindowLayout();
-  const { top } = useSafeAreaInsets();
-  const headerHeight = useHeaderHeight();
-  const paddingHorizontal = usePageGutter();
-  const work = useBannerWork();
-  if (!work) return null;
+/** In a wide window the artwork keeps to the end side, where it is not enlarged as much nor behind the text. */
+function BannerArtwork({ work }: { work: Work }): ReactElement {
+  const { isWide } = useWindowLayout();
+  const startX = useDirection() === 'rtl' ? 1 : 0;
+  const tint = useWorkTint(work);
+  return (
+    <View style={[styles.artworkFrame, { backgroundColor: tint }]}>
+      <WorkArtwork work={work} size="large" style={isWide ? styles.endArtwork : styles.fullArtwork} />
+      {isWide && (
+        <LinearGradient
+          colors={[tint, applyOpacity(tint, 0.8), applyOpacity(tint, 0.25), applyOpacity(tint, 0)]}
+          locations={[0.36, 0.42, 0.54, 0.64]}
+          start={{ x: startX, y: 0 }}
+          end={{ x: 1 - startX, y: 0 }}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
 
-  const minHeight = top + Math.min(HEIGHT.maximum, Math.max(HEIGHT.minimum, HEIGHT.windowFraction * height));
-  const shade = (opacity: number): string => applyOpacity(MEDIA_COLORS.background, opacity);
+function BannerContent({ work }: { work: Work }): ReactElement {
+  const { colors } = useTheme();
+  const { isWide } = useWindowLayout();
+  const headerHeight = useHeaderHeight();
+  const gutter = usePageGutter();
   const fade = (opacity: number): string => applyOpacity(colors.surface, opacity);
   // Generated art is dark, but a cover can be white.
   const hasCover = work.artworkPath !== null;
-  const shadeOpacity = hasCover ? 0.62 : 0.3;
-  const fadeOpacity = isDark && !hasCover ? 0.5 : 0.8;
+  const headerOpacity = hasCover ? 0.66 : 0.3;
+  const textOpacity = (hasCover ? 0.78 : 0.6) - (isWide ? 0.15 : 0);
 
   return (
-    <View style={[styles.banner, { minHeight, paddingTop: headerHeight + SPACING.xl }]}>
-      <WorkArtwork work={work} size="large" style={styles.artwork} />
+    <>
+      <BannerArtwork work={work} />
       <LinearGradient
-        colors={[shade(shadeOpacity), shade(0.8 * shadeOpacity), shade(0)]}
+        colors={[fade(headerOpacity), fade(0.85 * headerOpacity), fade(0)]}
         locations={[0, 0.6, 1]}
-        style={[styles.shade, { height: headerHeight + FADE_HEIGHT / 2 }]}
+        style={[styles.headerScrim, { height: headerHeight + SPACING.xxl }]}
       />
-      <View style={[styles.details, { paddingHorizontal }]}>
+      <View style={[styles.details, gutter, { marginTop: headerHeight + SPACING.xl }]}>
         <LinearGradient
-          colors={[fade(0), fade(0.12 * fadeOpacity), fade(0.5 * fadeOpacity), fade(fadeOpacity)]}
+          colors={[fade(0), fade(0.12 * textOpacity), fade(0.5 * textOpacity), fade(textOpacity)]}
           style={styles.fadeAbove}
         />
         <LinearGradient
-          colors={[fade(fadeOpacity), fade(0.5 + fadeOpacity / 2), fade(1), fade(1)]}
+          colors={[fade(textOpacity), fade(0.5 + textOpacity / 2), fade(1)]}
+          locations={[0, 0.4, 0.94]}
           style={StyleSheet.absoluteFill}
         />
         <BannerDetails work={work} />
       </View>
+    </>
+  );
+}
+
+/** It fades into a dark page. On a light page it ends in round corners, since a fade to white turns it grey. */
+export function HomeBanner(): ReactElement | null {
+  const { isDark } = useTheme();
+  const { height } = useWindowLayout();
+  const { top } = useSafeAreaInsets();
+  const work = useBannerWork();
+  if (!work) return null;
+
+  const minHeight = top + Math.min(HEIGHT.maximum, Math.max(HEIGHT.minimum, HEIGHT.windowFraction * height));
+  return (
+    <View style={[styles.banner, !isDark && styles.rounded, { minHeight }]}>
+      <DarkScheme>
+        <BannerContent work={work} />
+      </DarkScheme>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { justifyContent: 'flex-end' },
+  banner: { justifyContent: 'flex-end', overflow: 'hidden' },
+  rounded: { borderBottomLeftRadius: RADII.sheet, borderBottomRightRadius: RADII.sheet },
   // It ends short of the edge, where rounding to pixels would let a line of it show below the fade.
-  artwork: { position: 'absolute', top: 0, left: 0, right: 0, bottom: SPACING.sm },
-  shade: { position: 'absolute', top: 0, left: 0, right: 0 },
-  details: { paddingBottom: SPACING.md },
+  artworkFrame: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    bottom: SPACING.xs,
+    alignItems: 'flex-end',
+  },
+  fullArtwork: { flex: 1, width: '100%' },
+  endArtwork: { flex: 1, width: '64%' },
+  headerScrim: { position: 'absolute', top: 0, left: 0, right: 0 },
+  details: { paddingBottom: SPACING.lg },
   fadeAbove: { position: 'absolute', top: -FADE_HEIGHT, height: FADE_HEIGHT, left: 0, right: 0 },
 });

@@ -36,7 +36,7 @@ export function HomeHeader({ isOverArtwork, searchText, onSearch }: HomeHeaderPr
   const frame = {
     height: useHeaderHeight(),
     paddingTop: useSafeAreaInsets().top,
-    paddingHorizontal: usePageGutter(),
+    ...usePageGutter(),
   };
   const [isAddOpen, setIsAddOpen] = useState(false);
   const backdropStyle = useAnimatedStyle(() => ({

@@ -21,7 +21,7 @@ interface HomeRowProps {
 export function HomeRow({ row, onOpenMenu }: HomeRowProps): ReactElement | null {
   const { t } = useTranslation();
   const router = useRouter();
-  const paddingHorizontal = usePageGutter();
+  const gutter = usePageGutter();
   const { playFrom } = usePlayWorks();
   const workIds = useWorkIds({ row, limit: HOME_ROW_LIMIT });
   if (workIds.length === 0) return null;
@@ -29,7 +29,7 @@ export function HomeRow({ row, onOpenMenu }: HomeRowProps): ReactElement | null 
   const title = t(`library.rows.${row}`);
   return (
     <View role="region" aria-label={title} style={styles.row}>
-      <View style={[styles.titleLine, { paddingHorizontal }]}>
+      <View style={[styles.titleLine, gutter]}>
         <Text role="heading" variant="headline" maxFontSizeMultiplier={1.4} style={styles.title}>
           {title}
         </Text>
@@ -45,7 +45,7 @@ export function HomeRow({ row, onOpenMenu }: HomeRowProps): ReactElement | null 
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={[styles.cards, { paddingHorizontal }]}
+        contentContainerStyle={[styles.cards, gutter]}
       >
         {workIds.map((workId, index) => (
           <WorkCard

@@ -20,7 +20,7 @@ export function SearchField({ value, onChange, variant = 'surface', style }: Sea
   const { colors } = useTheme();
   const { background, content } = useControlColors(variant);
   return (
-    <View style={[styles.field, { backgroundColor: background }, style]}>
+    <View style={[styles.field, value === '' && styles.emptyField, { backgroundColor: background }, style]}>
       <Icon name="search" size={22} color={content} />
       <TextInput
         role="searchbox"
@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
     paddingStart: SPACING.lg,
     borderRadius: RADII.full,
   },
+  emptyField: { paddingEnd: SPACING.lg },
   input: { flex: 1, minWidth: 0, height: 46, fontSize: 15, outlineStyle: 'solid', outlineWidth: 0 },
 });

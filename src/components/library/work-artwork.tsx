@@ -44,7 +44,10 @@ export function WorkArtwork({ work, size = 'thumbnail', style, children }: WorkA
   const { fileSystem } = useRuntime().services;
   const uri = useArtworkUri(work, size);
   return (
-    <View style={[styles.frame, { backgroundColor: getContourColor(work.id) }, style]}>
+    <View
+      testID={uri === null ? 'pending-artwork' : undefined}
+      style={[styles.frame, { backgroundColor: getContourColor(work.id) }, style]}
+    >
       {uri !== null && (
         <Image
           source={{ uri: fileSystem.getDisplayUri(uri) }}
