@@ -17,6 +17,8 @@ module.exports = {
   testEnvironment: 'node',
   testMatch: ['**/__tests__/**/*.test.ts'],
   testTimeout: 60000,
+  // A global lookup is slow in Jest's sandbox, and signal loops make millions of them.
+  sandboxInjectedGlobals: ['Math'],
   modulePathIgnorePatterns: ['/build/', '/dist/', '/.expo/'].map((name) => `<rootDir>(/dev)?${name}`),
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transform: { '\\.m?[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },

@@ -3,7 +3,11 @@ import { expect, type Page } from '@playwright/test';
 import type {} from '../../dev/start-preview';
 
 export async function waitUntilReady(page: Page): Promise<void> {
-  await page.waitForFunction(() => window.preview !== undefined, undefined, { timeout: 100_000 });
+  const crash = new Promise((_resolve, reject) => page.once('pageerror', reject));
+  await Promise.race([
+    crash,
+    page.waitForFunction(() => window.preview !== undefined, undefined, { timeout: 100_000 }),
+  ]);
 }
 
 /** Installs the app afresh and opens it. */

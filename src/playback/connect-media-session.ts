@@ -1,4 +1,5 @@
 import type { Work } from '@/library/work';
+import type { Output } from '@/output/output';
 import type { MediaSession, MediaSessionEvent } from '@/services/media-session';
 
 import type { Playback } from './playback-types';
@@ -6,13 +7,20 @@ import type { Playback } from './playback-types';
 interface Dependencies {
   services: { mediaSession: MediaSession };
   playback: Playback;
+  output: Pick<Output, 'subscribeToUnplug'>;
   artwork: { getUri(work: Work, size: 'large'): Promise<string | null> };
   notices: { showError(error: unknown): void };
 }
 
-function handleSystemEvents({ services, playback }: Dependencies): void {
+function handleSystemEvents({ services, playback, output }: Dependencies): void {
   let isPausedByInterruption = false;
 
+  function pauseWithoutResuming(): void {
+    isPausedByInterruption = false;
+    playback.pause();
+  }
+
+  output.subscribeToUnplug(pauseWithoutResuming);
   playback.store.subscribe((state) => {
     if (state.isPlaying) isPausedByInterruption = false;
   });
@@ -22,8 +30,7 @@ function handleSystemEvents({ services, playback }: Dependencies): void {
       case 'play':
         return playback.play();
       case 'pause':
-        isPausedByInterruption = false;
-        return playback.pause();
+        return pauseWithoutResuming();
       case 'next':
         return playback.skipToNext();
       case 'previous':
@@ -86,7 +93,7 @@ function publishNowPlaying({ services, playback, artwork, notices }: Dependencie
   });
 }
 
-/** Connects playback to the lock screen, the headset buttons and interruptions. */
+/** Connects playback to the lock screen, the headset buttons, interruptions and unplugging. */
 export function connectMediaSession(dependencies: Dependencies): void {
   handleSystemEvents(dependencies);
   publishNowPlaying(dependencies);

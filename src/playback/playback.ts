@@ -32,7 +32,7 @@ export interface PlaybackDependencies extends QueuePlayerDependencies {
 
 /** Resolves once the last queue is restored, paused. */
 export async function createPlayback(dependencies: PlaybackDependencies): Promise<Playback> {
-  const { library, output } = dependencies;
+  const { library } = dependencies;
   const player = createQueuePlayer(dependencies);
   const { store } = player;
   const seeks = createEmitter<number>();
@@ -49,7 +49,6 @@ export async function createPlayback(dependencies: PlaybackDependencies): Promis
 
   followLibrary(player, library);
   followSettings(player, dependencies);
-  output.subscribeToUnplug(player.pause);
   await restoreQueue(player, dependencies);
   saveQueueOnChange(store, dependencies);
 

@@ -82,7 +82,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const output = createOutput(core);
   const playback = await createPlayback({ ...core, audioInputs, measurements, output });
   const headTracking = createHeadTracking({ ...core, output });
-  connectMediaSession({ ...core, playback, artwork });
+  connectMediaSession({ ...core, playback, output, artwork });
 
   return {
     ...core,

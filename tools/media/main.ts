@@ -1,6 +1,12 @@
+import { runInspect } from './inspect';
+import { runMeasure } from './measure';
 import { runPack } from './pack';
+import { runRender } from './render';
 
 const COMMANDS: Record<string, ((args: string[]) => Promise<number>) | undefined> = {
+  inspect: runInspect,
+  measure: runMeasure,
+  render: runRender,
   pack: runPack,
 };
 

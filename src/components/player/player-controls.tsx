@@ -10,6 +10,7 @@ import { SPACING } from '@/theme/tokens';
 import { joinFacts, useWorkLabels } from '../library/use-work-labels';
 import { HeadTrackingChip } from '../output/head-tracking-chip';
 import { OutputChip } from '../output/output-chip';
+import { Chip } from '../ui/chip';
 import { IconButton } from '../ui/icon-button';
 import { Text } from '../ui/text';
 import { PlaybackScrubber } from './playback-scrubber';
@@ -62,11 +63,10 @@ export function PlayerControls({ work }: { work: Work }): ReactElement {
       <View style={styles.chips}>
         <HeadTrackingChip />
         <OutputChip />
-        <IconButton
+        <Chip
           icon="playlist"
           label={t('player.queue')}
-          variant="surface"
-          iconSize={20}
+          isLabelHidden
           onPress={() => setIsQueueOpen(true)}
           style={styles.queueButton}
         />

@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    marginTop: SPACING.sm,
     marginHorizontal: -SPACING.sm,
   },
   mediaRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxl },

@@ -14,6 +14,8 @@ interface ChipProps extends Omit<PressableSurfaceProps, 'children' | 'radius'> {
   icon?: IconName;
   /** Only colours the chip. Pass `role` and `aria-checked` too if it is a toggle. */
   isSelected?: boolean;
+  /** Shows the icon alone. Screen readers still get the label. */
+  isLabelHidden?: boolean;
   variant?: ControlVariant;
 }
 
@@ -22,6 +24,7 @@ export function Chip({
   label,
   icon,
   isSelected,
+  isLabelHidden,
   variant = 'surface',
   style,
   ...props
@@ -31,9 +34,11 @@ export function Chip({
     <PressableSurface aria-label={label} {...props} style={[styles.target, style]}>
       <View style={[styles.chip, { backgroundColor: background }]}>
         {icon && <Icon name={icon} size={18} color={content} />}
-        <Text variant="label" numberOfLines={1} style={[styles.label, { color: content }]}>
-          {label}
-        </Text>
+        {!isLabelHidden && (
+          <Text variant="label" numberOfLines={1} style={[styles.label, { color: content }]}>
+            {label}
+          </Text>
+        )}
       </View>
     </PressableSurface>
   );
