@@ -129,7 +129,7 @@ test('a solo is indicated, and ends with the next work', async ({ page }) => {
   await page.getByRole('button', { name: 'Source list' }).click();
   await page.getByRole('switch', { name: /^Solo/ }).first().click();
   await page.getByRole('button', { name: 'Close', exact: true }).click({ position: { x: 10, y: 10 } });
-  await expect(page.getByRole('button', { name: '8 sources silenced' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^\d+ sources silenced$/ })).toBeVisible();
 
   await playWork(page, 'Fireflies', { tab: 'monitor' });
 

@@ -12,8 +12,8 @@ export interface Room {
 
 /** The farthest keyframe, in room units. It keeps dots clear of the walls. */
 export const REACH_UNITS = 0.92;
-const DEFAULT_FLOOR_Z = -0.52;
-const DEFAULT_CEILING_Z = 0.66;
+const DEFAULT_FLOOR_Z = -0.42;
+const DEFAULT_CEILING_Z = 0.62;
 const CLEARANCE_UNITS = 1 - REACH_UNITS;
 
 /** Returns a room that holds every keyframe, at one scale on all axes. */

@@ -21,8 +21,8 @@ const SELECTED_BONUS = 10;
 function listLandmarks({ floorZ, ceilingZ }: Room): [LabelKey, Vector][] {
   return [
     ['front', [1, 0, ceilingZ * 0.56]],
-    ['left', [0, 1.12, floorZ]],
-    ['right', [0, -1.12, floorZ]],
+    ['left', [-0.55, 0.78, floorZ]],
+    ['right', [-0.55, -0.78, floorZ]],
     ['reach', [-REACH_UNITS + 0.1, 0, floorZ]],
   ];
 }

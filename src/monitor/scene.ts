@@ -45,6 +45,8 @@ export const TRAIL_INTERVAL_MS = 80;
 const MAX_TRAIL_STEP_MS = 1000;
 /** Above this count, dots shrink and lose their secondary detail. */
 export const CROWD_SIZE = 32;
+/** Left of the centre, where the listener does not hide it. */
+const LFE_OFFSET_UNITS = 0.25;
 const TAP_RADIUS_PIXELS = 24;
 
 export function createScene(sources: readonly SceneSource[]): Scene {
@@ -85,7 +87,7 @@ export function updateScene(
     // LFE has no direction. It stands where a subwoofer would, on the floor at the front.
     const isLfe = dot.kind === 'lfe';
     dot.x = isLfe ? REACH_UNITS : sources[offset] * unitsPerMeter;
-    dot.y = isLfe ? 0 : sources[offset + 1] * unitsPerMeter;
+    dot.y = isLfe ? LFE_OFFSET_UNITS : sources[offset + 1] * unitsPerMeter;
     dot.z = isLfe ? floorZ : sources[offset + 2] * unitsPerMeter;
     dot.level = advanceLevel(dot.level, sources[offset + 3], elapsedMs);
     if (hasSeeked) dot.trail = [];

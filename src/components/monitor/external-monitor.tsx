@@ -11,10 +11,10 @@ import { WorkCaption } from './work-caption';
 /** The room for an audience: no controls, and the camera that the phone steers. */
 export function ExternalMonitor(): ReactElement {
   const { monitor } = useRuntime();
-  const { view, names } = useLiveRoom();
+  const { view, sources } = useLiveRoom();
   return (
     <View testID="external-monitor" style={styles.display}>
-      <RoomCanvas view={view} names={names} source={monitor.getFrameState} />
+      <RoomCanvas view={view} namedSources={sources} source={monitor.getFrameState} />
       <View style={styles.caption}>
         <WorkCaption isLarge />
       </View>

@@ -46,7 +46,7 @@ interface InteractiveRoomProps {
 export function InteractiveRoom({ isVisible, ...insets }: InteractiveRoomProps): ReactElement {
   const { t } = useTranslation();
   const { monitor, headTracking } = useRuntime();
-  const { view, names } = useLiveRoom();
+  const { view, sources } = useLiveRoom();
   // Out of sight, nothing would explain a turned room.
   useEffect(() => (isVisible ? headTracking.resetManualTurn : undefined), [headTracking, isVisible]);
 
@@ -72,7 +72,12 @@ export function InteractiveRoom({ isVisible, ...insets }: InteractiveRoomProps):
         collapsable={false}
         style={StyleSheet.absoluteFill}
       >
-        <RoomCanvas view={view} names={names} source={isVisible ? monitor.getFrameState : null} {...insets} />
+        <RoomCanvas
+          view={view}
+          namedSources={sources}
+          source={isVisible ? monitor.getFrameState : null}
+          {...insets}
+        />
       </View>
     </GestureDetector>
   );

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LeftToRightView } from '@/components/ui/layout-direction';
-import { ROOM_COLORS } from '@/monitor/palette';
+import type { AudioSource } from '@/formats/audio-program';
+import { getSourceColor, ROOM_COLORS } from '@/monitor/palette';
 import type { RoomView } from '@/monitor/room-view';
 
 import { createLabelRegistry } from './label-registry';
@@ -18,8 +19,8 @@ const MAX_LABEL_COUNT = 256;
 interface RoomCanvasProps {
   view: RoomView;
   source: FrameSource;
-  /** By source index. */
-  names: readonly string[];
+  /** The sources of `view` that get a label, in their order. */
+  namedSources?: readonly AudioSource[];
   topInset?: number;
   bottomInset?: number;
 }
@@ -28,7 +29,7 @@ interface RoomCanvasProps {
 export function RoomCanvas({
   view,
   source,
-  names,
+  namedSources = [],
   topInset = 0,
   bottomInset = 0,
 }: RoomCanvasProps): ReactElement {
@@ -49,17 +50,23 @@ export function RoomCanvas({
       </Canvas>
       <View style={StyleSheet.absoluteFill}>
         <RoomLabel labelKey="front" text={t('monitor.front')} registry={registry} />
-        <RoomLabel labelKey="left" text={t('monitor.leftMark')} registry={registry} />
-        <RoomLabel labelKey="right" text={t('monitor.rightMark')} registry={registry} />
-        {names.length > 0 && (
+        <RoomLabel labelKey="left" text={t('monitor.left')} registry={registry} />
+        <RoomLabel labelKey="right" text={t('monitor.right')} registry={registry} />
+        {namedSources.length > 0 && (
           <RoomLabel
             labelKey="reach"
             text={formatDistance(view.scene.room.reachMeters)}
             registry={registry}
           />
         )}
-        {names.slice(0, MAX_LABEL_COUNT).map((name, index) => (
-          <RoomLabel key={index} labelKey={index} text={name} registry={registry} />
+        {namedSources.slice(0, MAX_LABEL_COUNT).map((namedSource, index) => (
+          <RoomLabel
+            key={index}
+            labelKey={index}
+            text={namedSource.name}
+            color={getSourceColor(namedSource, index)}
+            registry={registry}
+          />
         ))}
       </View>
     </LeftToRightView>

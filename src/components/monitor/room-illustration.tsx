@@ -7,14 +7,12 @@ import { RADII } from '@/theme/tokens';
 
 import { RoomCanvas } from './room-canvas';
 
-const NO_NAMES: string[] = [];
-
 /** A still picture of the room. `style` gives its size. */
 export function RoomIllustration({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
   const [view] = useState(() => createIllustrationView(getSkiaGraphics()));
   return (
     <View style={[styles.frame, style]}>
-      <RoomCanvas view={view} source={ILLUSTRATION_STATE} names={NO_NAMES} />
+      <RoomCanvas view={view} source={ILLUSTRATION_STATE} />
     </View>
   );
 }

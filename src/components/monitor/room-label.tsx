@@ -12,11 +12,18 @@ import type { LabelRegistry } from './label-registry';
 interface RoomLabelProps {
   labelKey: LabelKey;
   text: string;
+  /** A source's label has its dot's colour, which tells whose it is in a cluster. */
+  color?: string;
   registry: LabelRegistry;
 }
 
 /** A native text above the canvas, so that the system shapes every script and supplies its font. */
-export function RoomLabel({ labelKey, text, registry }: RoomLabelProps): ReactElement {
+export function RoomLabel({
+  labelKey,
+  text,
+  color = ROOM_COLORS.landmark,
+  registry,
+}: RoomLabelProps): ReactElement {
   const position = useSharedValue({ x: 0, y: 0 });
   const opacity = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
@@ -54,7 +61,7 @@ export function RoomLabel({ labelKey, text, registry }: RoomLabelProps): ReactEl
         variant="meta"
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
-        style={isSource ? styles.sourceText : styles.landmarkText}
+        style={[isSource ? styles.sourceText : styles.landmarkText, { color }]}
       >
         {text}
       </Text>
@@ -65,6 +72,6 @@ export function RoomLabel({ labelKey, text, registry }: RoomLabelProps): ReactEl
 const styles = StyleSheet.create({
   label: { position: 'absolute', top: 0, start: 0, maxWidth: 124, paddingHorizontal: 4 },
   sourceLabel: { borderRadius: RADII.xs, backgroundColor: ROOM_COLORS.labelBackground },
-  sourceText: { fontSize: 11, fontWeight: '600', color: ROOM_COLORS.label },
-  landmarkText: { fontSize: 10, fontWeight: '600', color: ROOM_COLORS.landmark },
+  sourceText: { fontSize: 11, fontWeight: '600' },
+  landmarkText: { fontSize: 10, fontWeight: '600' },
 });

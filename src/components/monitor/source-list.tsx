@@ -51,4 +51,4 @@ export function SourceList({ isVisible }: { isVisible: boolean }): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({ content: { padding: SPACING.sm } });

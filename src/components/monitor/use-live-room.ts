@@ -12,11 +12,8 @@ export function useSources(): readonly AudioSource[] {
   return useStore(useRuntime().playback.store, (state) => state.program?.sources ?? NO_SOURCES);
 }
 
-/** Returns a view of the current work's sources, with their names. */
-export function useLiveRoom(): { view: RoomView; names: string[] } {
+export function useLiveRoom(): { view: RoomView; sources: readonly AudioSource[] } {
   const sources = useSources();
-  return useMemo(
-    () => ({ view: createRoomView(getSkiaGraphics(), sources), names: sources.map((source) => source.name) }),
-    [sources],
-  );
+  const view = useMemo(() => createRoomView(getSkiaGraphics(), sources), [sources]);
+  return { view, sources };
 }

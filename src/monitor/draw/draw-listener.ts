@@ -12,7 +12,7 @@ import { computeDotProduct, createScreenPoint, type Projection } from '../projec
 import { REACH_UNITS } from '../room';
 import type { Graphics, MonitorCanvas } from './graphics';
 
-export const HEAD_RADIUS_UNITS = 0.135;
+export const HEAD_RADIUS_UNITS = 0.12;
 /** In head radii. It holds the head and the shoulders from every direction. */
 const BUST_RADIUS = 3;
 const MAX_NECK_TURN_DEGREES = 50;
