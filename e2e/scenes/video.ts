@@ -82,7 +82,10 @@ export const scenes: Scene[] = [
       await streamVideo(page, '/player?tab=info');
       await waitForPicture(page);
       await pausePlayback(page);
-      await page.getByText('Stalls').scrollIntoViewIfNeeded();
+      await page
+        .getByText('Codec')
+        .first()
+        .evaluate((element) => element.scrollIntoView({ block: 'center' }));
     },
   },
   { name: 'latency-start', library: 'empty', arrange: (page) => navigate(page, '/latency') },

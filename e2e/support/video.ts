@@ -27,11 +27,12 @@ export async function streamVideo(page: Page, path: string, fileName = 'aurora.s
   await navigate(page, path);
 }
 
-/** Shows the overlay if it has hidden itself, and restarts its delay otherwise. */
+/** Taps the picture until the overlay shows, which also restarts its delay. */
 export async function showOverlay(page: Page): Promise<void> {
-  const picture = page.getByRole('button', { name: /^(Show|Hide) controls$/ });
+  const hideButton = page.getByRole('button', { name: 'Hide controls' });
   await expect(async () => {
-    await picture.click({ position: { x: 10, y: 150 } });
-    await expect(picture).toHaveAccessibleName('Hide controls', { timeout: 1000 });
-  }).toPass();
+    await page.mouse.click(10, 150);
+    await page.waitForTimeout(300);
+    await expect(hideButton).toBeVisible({ timeout: 500 });
+  }).toPass({ timeout: 20_000 });
 }

@@ -1,4 +1,5 @@
-// Regenerates the committed sample films. Needs ffmpeg with libx264: npx tsx dev/samples/films/generate.ts
+// Regenerates the committed sample films and their artwork.
+// Needs ffmpeg with libx264: npx tsx dev/samples/films/generate.ts
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
@@ -15,6 +16,7 @@ const FILMS = [
 ];
 const FONT_PATH = require.resolve('@expo-google-fonts/space-grotesk/500Medium/SpaceGrotesk_500Medium.ttf');
 const DIGIT_PITCH = 30;
+const ARTWORK_TIME_MS = 15_700;
 
 /** Draws `mm:ss:ff`, each character in a cell of its own because the font's digits are proportional. */
 function createTimecodeFilter(): string {
@@ -51,21 +53,30 @@ function* renderFrames(): Generator<Uint8Array> {
   for (let index = 0; index < frameCount; index += 1) yield renderAuroraFrame((index * 1000) / FRAME_RATE);
 }
 
+async function encodeFrames(frames: Iterable<Uint8Array>, outputArguments: string[]): Promise<void> {
+  const input = `-y -v error -f rawvideo -pix_fmt rgb24 -s ${FRAME_WIDTH}x${FRAME_HEIGHT} -r ${FRAME_RATE} -i -`;
+  const ffmpeg = spawn('ffmpeg', [...input.split(' '), ...outputArguments], {
+    stdio: ['pipe', 'inherit', 'inherit'],
+  });
+  const [[exitCode]] = await Promise.all([once(ffmpeg, 'close'), pipeline(frames, ffmpeg.stdin)]);
+  if (exitCode !== 0) throw new Error(`ffmpeg exited with status ${exitCode}`);
+}
+
 async function generateFilms(): Promise<void> {
+  const artworkArguments = ['-vf', 'scale=1280:-1', '-q:v', '4', path.join(__dirname, 'aurora.jpg')];
+  await encodeFrames([renderAuroraFrame(ARTWORK_TIME_MS)], artworkArguments);
+
   const filters = [
     `${createTimecodeFilter()},split=${FILMS.length}${FILMS.map(({ height }) => `[copy${height}]`).join('')}`,
     ...FILMS.map(
       ({ width, height }) => `[copy${height}]scale=${width}:${height}:out_color_matrix=bt709[film${height}]`,
     ),
   ];
-  const input = `-y -v error -f rawvideo -pix_fmt rgb24 -s ${FRAME_WIDTH}x${FRAME_HEIGHT} -r ${FRAME_RATE} -i -`;
-  const ffmpeg = spawn(
-    'ffmpeg',
-    [...input.split(' '), '-filter_complex', filters.join(';'), ...FILMS.flatMap(createOutputArguments)],
-    { stdio: ['pipe', 'inherit', 'inherit'] },
-  );
-  const [[exitCode]] = await Promise.all([once(ffmpeg, 'close'), pipeline(renderFrames, ffmpeg.stdin)]);
-  if (exitCode !== 0) throw new Error(`ffmpeg exited with status ${exitCode}`);
+  await encodeFrames(renderFrames(), [
+    '-filter_complex',
+    filters.join(';'),
+    ...FILMS.flatMap(createOutputArguments),
+  ]);
 }
 
 void generateFilms();

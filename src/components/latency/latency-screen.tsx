@@ -1,10 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ScrollScreen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
 import { useRuntime } from '@/runtime/runtime-context';
+import { SPACING } from '@/theme/tokens';
+import { useWindowLayout } from '@/theme/use-window-layout';
 
 import { TestActions, TestSteps } from './guided-test';
 import { LatencySummary } from './latency-summary';
@@ -15,21 +17,32 @@ export function LatencyScreen(): ReactElement {
   const { t } = useTranslation();
   const { latency } = useRuntime();
   const test = useStore(latency.store, (state) => state.test);
-  const showsSteps = test.status === 'idle' || test.status === 'running';
+  const { isWide } = useWindowLayout();
+  const steps = (test.status === 'idle' || test.status === 'running') && <TestSteps />;
 
   useEffect(() => latency.resetTest, [latency]);
 
   return (
     <ScrollScreen title={t('latency.title')}>
-      <LatencySummary />
-      <TestProblem test={test} />
-      {showsSteps && <TestSteps />}
-      <TestActions test={test} />
-      {/* Unmounted during the test, so that its clicks cannot disturb the measurement. */}
-      {test.status !== 'running' && <ManualAdjustment />}
-      <Text variant="meta" color="onSurfaceVariant" isCentered>
-        {t('latency.intro')}
-      </Text>
+      <View style={[styles.sections, isWide && styles.row]}>
+        <View style={[styles.sections, isWide && styles.column]}>
+          <LatencySummary />
+          <TestProblem test={test} />
+          {!isWide && steps}
+          <TestActions test={test} />
+        </View>
+        <View style={[styles.sections, isWide && styles.column]}>
+          {isWide && steps}
+          {/* Unmounted during the test, so that its clicks cannot disturb the measurement. */}
+          {test.status !== 'running' && <ManualAdjustment />}
+        </View>
+      </View>
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  sections: { gap: SPACING.lg },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

@@ -45,6 +45,11 @@ export function LatencySummary(): ReactElement {
           {test.status === 'running' ? t('latency.listening') : finishedCaption}
         </Text>
       </View>
+      {!isStored && test.status === 'idle' && (
+        <Text variant="meta" color="onSurfaceVariant" isCentered>
+          {t('latency.intro')}
+        </Text>
+      )}
     </View>
   );
 }

@@ -22,15 +22,13 @@ export function TestProblem({ test }: { test: LatencyTest }): ReactElement | nul
   const isDenied = test.status === 'denied';
   const failure = test.status === 'failed' ? test.failure : 'microphone';
   return (
-    <View role="alert" style={[styles.banner, { backgroundColor: colors.errorContainer }]}>
-      <Icon name={isDenied ? 'microphoneOff' : 'warning'} color={colors.onErrorContainer} />
+    <View role="alert" style={[styles.banner, { backgroundColor: colors.surfaceContainerHigh }]}>
+      <Icon name={isDenied ? 'microphoneOff' : 'warning'} color={colors.error} />
       <View style={styles.texts}>
-        <Text variant="title" color="onErrorContainer">
+        <Text variant="title" color="error">
           {t(isDenied ? 'latency.denied.title' : 'latency.failed.title')}
         </Text>
-        <Text color="onErrorContainer">
-          {isDenied ? t('latency.denied.message', { latency }) : t(`latency.failed.${failure}`)}
-        </Text>
+        <Text>{isDenied ? t('latency.denied.message', { latency }) : t(`latency.failed.${failure}`)}</Text>
       </View>
     </View>
   );

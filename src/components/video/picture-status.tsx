@@ -86,7 +86,10 @@ export function PictureStatus(): ReactElement | null {
   }
   if (isShowing) return null;
   return (
-    <Animated.View entering={FadeIn.delay(SPINNER_DELAY_MS)} style={[styles.fill, styles.centered]}>
+    <Animated.View
+      entering={FadeIn.delay(SPINNER_DELAY_MS)}
+      style={[styles.fill, styles.centered, styles.spinner]}
+    >
       <ActivityIndicator
         aria-label={t('common.loading')}
         size="large"
@@ -98,8 +101,9 @@ export function PictureStatus(): ReactElement | null {
 
 const styles = StyleSheet.create({
   fill: { position: 'absolute', inset: 0 },
-  centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
-  message: { alignItems: 'center', gap: SPACING.xs, maxWidth: 400, padding: SPACING.md },
+  centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  spinner: { pointerEvents: 'none' },
+  message: { alignItems: 'center', gap: SPACING.xs, maxWidth: 320, padding: SPACING.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   primary: { color: MEDIA_COLORS.content },
   secondary: { color: MEDIA_COLORS.secondaryContent },

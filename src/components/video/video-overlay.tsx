@@ -1,13 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWorkLabels } from '@/components/library/use-work-labels';
 import { ProblemBanner } from '@/components/player/problem-banner';
 import { MediaTransportControls } from '@/components/player/transport-controls';
+import type { ControlVariant } from '@/components/ui/control-colors';
 import { IconButton } from '@/components/ui/icon-button';
 import { useGoBack } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -33,9 +34,12 @@ interface VideoOverlayProps {
   tools: ReactNode;
   /** Why there is no picture, if there is none. */
   message: ReactNode;
+  variant: ControlVariant;
+  /** Called for a tap between the controls. */
+  onDismiss(): void;
 }
 
-export function VideoOverlay({ work, tools, message }: VideoOverlayProps): ReactElement {
+export function VideoOverlay({ work, tools, message, variant, onDismiss }: VideoOverlayProps): ReactElement {
   const { t } = useTranslation();
   const { getArtistLabel } = useWorkLabels();
   const { isWide, isLandscape, gutter } = useWindowLayout();
@@ -54,13 +58,19 @@ export function VideoOverlay({ work, tools, message }: VideoOverlayProps): React
       exiting={FadeOut.duration(FADE_DURATION_MS)}
       style={[styles.overlay, padding]}
     >
-      <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.scrim} />
+      <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={StyleSheet.absoluteFill} />
+      <Pressable
+        role="button"
+        aria-label={t('video.hideControls')}
+        style={StyleSheet.absoluteFill}
+        onPress={onDismiss}
+      />
       <View style={[styles.center, isLandscape && styles.centerRow]}>
         {message}
         <MediaTransportControls />
       </View>
       <View style={styles.header}>
-        <IconButton icon="back" label={t('common.back')} variant="media" onPress={goBack} />
+        <IconButton icon="back" label={t('common.back')} variant={variant} onPress={goBack} />
         <View style={styles.titles}>
           <Text
             role="heading"
@@ -87,8 +97,7 @@ export function VideoOverlay({ work, tools, message }: VideoOverlayProps): React
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, justifyContent: 'space-between', pointerEvents: 'box-none' },
-  scrim: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  overlay: { position: 'absolute', inset: 0, justifyContent: 'space-between' },
   center: {
     position: 'absolute',
     inset: 0,
@@ -97,7 +106,8 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  centerRow: { flexDirection: 'row', gap: SPACING.xl },
+  // The footer is taller than the header, so the middle of the free area lies above that of the screen.
+  centerRow: { flexDirection: 'row', gap: SPACING.xl, paddingBottom: 64 },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, pointerEvents: 'box-none' },
   titles: { flex: 1, pointerEvents: 'none' },
   title: { color: MEDIA_COLORS.content },

@@ -38,15 +38,17 @@ function FullScreenPicture({ work, isFocused }: { work: Work; isFocused: boolean
   const isOverlayVisible = overlay.isVisible || message !== null || hasSoundProblem;
   useKeepAwake(isFocused && isPlaying);
 
+  // A dark chip would vanish on the black around a letterboxed or absent picture.
+  const variant = isLandscape && message === null ? 'media' : 'mediaTonal';
   const tools = (
     <>
-      <SizePicker variant="media" isOpen={isSizePickerOpen} onOpenChange={setIsSizePickerOpen} />
+      <SizePicker variant={variant} isOpen={isSizePickerOpen} onOpenChange={setIsSizePickerOpen} />
       <DisplayContentButton />
-      <HeadTrackingButton />
+      <HeadTrackingButton variant={variant} />
       <IconButton
         icon="monitor"
         label={t('video.openMonitor')}
-        variant="media"
+        variant={variant}
         onPress={() => router.push('/monitor')}
       />
       {(!isLandscape || landscapeLock.isLocked) && (
@@ -55,7 +57,7 @@ function FullScreenPicture({ work, isFocused }: { work: Work; isFocused: boolean
           aria-checked={landscapeLock.isLocked}
           icon="rotate"
           label={t('video.lockLandscape')}
-          variant={landscapeLock.isLocked ? 'filled' : 'media'}
+          variant={landscapeLock.isLocked ? 'filled' : variant}
           onPress={landscapeLock.toggle}
         />
       )}
@@ -72,13 +74,24 @@ function FullScreenPicture({ work, isFocused }: { work: Work; isFocused: boolean
     >
       {isFocused && <StatusBar style="light" hidden={isLandscape || !isOverlayVisible} />}
       <PictureSurface isVisible={isFocused} />
-      <Pressable
-        role="button"
-        aria-label={t(isOverlayVisible ? 'video.hideControls' : 'video.showControls')}
-        style={StyleSheet.absoluteFill}
-        onPress={overlay.toggle}
-      />
-      {isOverlayVisible ? <VideoOverlay work={work} tools={tools} message={message} /> : <PictureStatus />}
+      {isOverlayVisible ? (
+        <VideoOverlay
+          work={work}
+          tools={tools}
+          message={message}
+          variant={variant}
+          onDismiss={overlay.toggle}
+        />
+      ) : (
+        <Pressable
+          role="button"
+          aria-label={t('video.showControls')}
+          style={StyleSheet.absoluteFill}
+          onPress={overlay.toggle}
+        >
+          <PictureStatus />
+        </Pressable>
+      )}
     </View>
   );
 }
