@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import { parseArgs } from 'node:util';
 
+import { toAppError } from '@/errors/app-error';
 import { encodeWavHeader, encodeWavSamples } from '@/formats/wav/write-wav';
 import { convertAnglesToQuaternion, type HeadAngles } from '@/head-tracking/quaternion';
 import { computeGainPlan, DEFAULT_TARGET_LUFS } from '@/loudness/gain-plan';
@@ -13,7 +14,7 @@ import { createOfflineEngine, type OfflineEngine } from '../wasm/offline-engine'
 import { OUTPUT_SAMPLE_RATE } from '../wasm/wasm-player';
 import { openMedia } from './open-media';
 
-const USAGE = 'usage: media render FILE OUTPUT.wav [--yaw DEGREES] [--pitch DEGREES] [--roll DEGREES]';
+const USAGE = 'usage: render FILE OUTPUT.wav [--yaw DEGREES] [--pitch DEGREES] [--roll DEGREES]';
 const WRITE_FRAME_COUNT = OUTPUT_SAMPLE_RATE;
 
 interface RenderRequest {
@@ -29,7 +30,7 @@ function parseDegrees(name: string, text = '0'): number {
   return degrees;
 }
 
-function parseRequest(args: string[]): RenderRequest {
+function parseRequest(args: string[]): RenderRequest | null {
   // `parseArgs` takes a negative value for an option unless it is attached with an equals sign.
   const attachedArgs = args
     .join('\0')
@@ -40,7 +41,7 @@ function parseRequest(args: string[]): RenderRequest {
     options: { yaw: { type: 'string' }, pitch: { type: 'string' }, roll: { type: 'string' } },
     allowPositionals: true,
   });
-  if (positionals.length !== 2) throw new Error(USAGE);
+  if (positionals.length !== 2) return null;
   const [inputPath, outputPath] = positionals;
   if (
     [inputPath, outputPath].every(fs.existsSync) &&
@@ -105,7 +106,16 @@ async function renderFile({ inputPath, outputPath, angles }: RenderRequest): Pro
 
 export async function runRender(args: string[]): Promise<number> {
   const request = parseRequest(args);
-  const headroomTrimDb = await renderFile(request);
-  console.log(JSON.stringify({ path: request.inputPath, output: request.outputPath, headroomTrimDb }));
-  return 0;
+  if (!request) {
+    console.error(USAGE);
+    return 2;
+  }
+  try {
+    const headroomTrimDb = await renderFile(request);
+    console.log(JSON.stringify({ path: request.inputPath, output: request.outputPath, headroomTrimDb }));
+    return 0;
+  } catch (error) {
+    console.log(JSON.stringify({ path: request.inputPath, error: toAppError(error).message }));
+    return 1;
+  }
 }
