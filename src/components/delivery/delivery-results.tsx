@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Note } from '@/components/info/note';
+import { joinFacts } from '@/components/library/use-work-labels';
 import { Group, Tile, ValueTile } from '@/components/ui/group';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
@@ -31,7 +32,7 @@ export function DeliveryResults({ measurement, summary, durationMs }: DeliveryRe
 
   return (
     <>
-      <Group title={t('delivery.shortTerm')}>
+      <Group title={joinFacts(t('delivery.shortTerm'), 'LUFS')}>
         <ShortTermPlot measurement={measurement} durationMs={durationMs} />
         <ValueTile label={t('delivery.maxShortTerm')} value={summary.maxShortTermLoudness} />
         {highestPeak && (

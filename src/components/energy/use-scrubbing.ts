@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { clamp, useDerivedValue, useSharedValue, type DerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -63,6 +63,13 @@ export function useScrubbing(handlers: ScrubHandlers, durationMs: number, width:
     playingX.set(x);
     dragX.set(null);
   }
+
+  // A rotation can unmount the curve under the finger, and the gesture then never ends.
+  const finishOpenDrag = useEffectEvent(() => {
+    const x = dragX.get();
+    if (x !== null) onScrubEnd(convertToMs(x));
+  });
+  useEffect(() => () => finishOpenDrag(), []);
 
   const startDrag = (): void => onScrubStart?.();
   const drag = Gesture.Pan()

@@ -20,7 +20,7 @@ export function FigureTiles({ figures }: { figures: readonly Figure[] }): ReactE
             {t(`loudness.figures.${name}`)}
           </Text>
           <LeftToRightView style={styles.reading}>
-            <Text variant="display" isTabular maxFontSizeMultiplier={1.4}>
+            <Text variant="display" maxFontSizeMultiplier={1.4}>
               {formatLevelNumber(formatters, value, unit)}
             </Text>
             <Text variant="meta" color="onSurfaceVariant">

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useRef } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
@@ -15,6 +16,7 @@ export interface Meters {
 export function useMeters(readPeaks: () => readonly number[]): Meters {
   const states = useSharedValue<MeterState[]>([]);
   const latestStates = useRef<MeterState[]>([]);
+  const isFocused = useIsFocused();
 
   useAnimationFrames((elapsedMs) => {
     const previous = latestStates.current;
@@ -29,7 +31,7 @@ export function useMeters(readPeaks: () => readonly number[]): Meters {
       );
     if (hasMoved) states.set(next);
     latestStates.current = next;
-  });
+  }, isFocused);
 
   return { states, getStates: () => latestStates.current };
 }

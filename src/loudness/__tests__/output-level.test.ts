@@ -10,6 +10,7 @@ import {
   createTone,
   expectWithin,
   fadeEnds,
+  findPeakDbfs,
   measureTracks,
   openTracks,
   SAMPLE_RATE,
@@ -49,16 +50,10 @@ async function prepareWork(
     spatialRenderer.setHeadOrientation(pose);
     spatialRenderer.load({ id: ++itemId, input, gain, isUnprocessed }, 0);
     spatialRenderer.play();
-    return engine.render(tracks[0].length + SAMPLE_RATE / 20);
+    const { left, right } = engine.render(tracks[0].length + SAMPLE_RATE / 20);
+    return [left, right];
   }
   return { planGain, play };
-}
-
-function findPeakDbfs({ left, right }: { left: Float32Array; right: Float32Array }) {
-  const { abs, max } = Math;
-  let peak = 0;
-  for (let frame = 0; frame < left.length; frame++) peak = max(peak, abs(left[frame]), abs(right[frame]));
-  return 20 * Math.log10(peak);
 }
 
 describe('twelve correlated channels at -1 dBTP', () => {
@@ -69,7 +64,7 @@ describe('twelve correlated channels at -1 dBTP', () => {
 
   it.each([60, 1000, 4000, 9000, 14_000])('do not clip at any head pose at %d Hz', async (frequencyHz) => {
     const { planGain, play } = await prepareWork(LAYOUTS['7.1.4'], createTracks(frequencyHz));
-    const peakDbfs = Math.max(...HEAD_POSES.map((pose) => findPeakDbfs(play(planGain(false), pose))));
+    const peakDbfs = Math.max(...HEAD_POSES.map((pose) => findPeakDbfs(...play(planGain(false), pose))));
     expect(peakDbfs).toBeLessThan(0);
     expect(peakDbfs).toBeGreaterThan(-4);
   });
@@ -78,14 +73,14 @@ describe('twelve correlated channels at -1 dBTP', () => {
     const { planGain, play } = await prepareWork(LAYOUTS['7.1.4'], createTracks(1000), {
       outputMode: 'stereo',
     });
-    expectWithin(findPeakDbfs(play(planGain(false))), -1, 0.1);
+    expectWithin(findPeakDbfs(...play(planGain(false))), -1, 0.1);
   });
 });
 
 it('does not clip a full-scale stereo work on virtual speakers', async () => {
   const tone = fadeEnds(createTone([[0.3, 0]], { frequencyHz: 3000 }));
   const { planGain, play } = await prepareWork(['L', 'R'], [tone, tone]);
-  expect(Math.max(...HEAD_POSES.map((pose) => findPeakDbfs(play(planGain(false), pose))))).toBeLessThan(0);
+  expect(Math.max(...HEAD_POSES.map((pose) => findPeakDbfs(...play(planGain(false), pose))))).toBeLessThan(0);
 });
 
 describe('a stereo and a 7.1.4 work at one target', () => {
@@ -97,8 +92,7 @@ describe('a stereo and a 7.1.4 work at one target', () => {
       targetLufs,
       isUnprocessed: labels.length === 2,
     });
-    const { left, right } = play(planGain(true));
-    const { integratedLufs } = await measureTracks(createChannels(['L', 'R']), [left, right]);
+    const { integratedLufs } = await measureTracks(createChannels(['L', 'R']), play(planGain(true)));
     return { outputLufs: integratedLufs!, shortfallLu: planGain(true).shortfallLu };
   }
 

@@ -15,13 +15,12 @@ export function createTone(
 ) {
   const frameCounts = sections.map(([seconds]) => Math.round(seconds * sampleRate));
   const samples = new Float32Array(frameCounts.reduce((sum, count) => sum + count));
-  const { sin } = Math;
   const radiansPerFrame = (2 * Math.PI * frequencyHz) / sampleRate;
   let frame = 0;
   sections.forEach(([, levelDbfs], index) => {
     const amplitude = 10 ** (levelDbfs / 20);
     for (const end = frame + frameCounts[index]; frame < end; frame++) {
-      samples[frame] = amplitude * sin(radiansPerFrame * frame + phase);
+      samples[frame] = amplitude * Math.sin(radiansPerFrame * frame + phase);
     }
   });
   return samples;
@@ -112,4 +111,12 @@ export function measureStereo(samples: Float32Array, sampleRate = SAMPLE_RATE) {
 export function expectWithin(value: number | null, expected: number, tolerance: number) {
   expect(value).toBeGreaterThanOrEqual(expected - tolerance);
   expect(value).toBeLessThanOrEqual(expected + tolerance);
+}
+
+export function findPeakDbfs(...channels: Float32Array[]) {
+  let peak = 0;
+  for (const samples of channels) {
+    for (let frame = 0; frame < samples.length; frame++) peak = Math.max(peak, Math.abs(samples[frame]));
+  }
+  return 20 * Math.log10(peak);
 }
