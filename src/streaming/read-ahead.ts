@@ -29,18 +29,23 @@ export function getReadAheadWindow(
   return { startIndex: index, endIndex };
 }
 
-/** Returns the first run of missing segments in `window`, or null if it has none. */
-export function findMissingRun(window: SegmentRun, isCached: (index: number) => boolean): SegmentRun | null {
-  let startIndex = window.startIndex;
-  while (startIndex < window.endIndex && isCached(startIndex)) startIndex++;
+/** Returns the first run of missing segments in `readAhead`, or null if it has none. */
+export function findMissingRun(
+  readAhead: SegmentRun,
+  isCached: (index: number) => boolean,
+): SegmentRun | null {
+  let startIndex = readAhead.startIndex;
+  while (startIndex < readAhead.endIndex && isCached(startIndex)) startIndex++;
   let endIndex = startIndex;
-  while (endIndex < window.endIndex && !isCached(endIndex)) endIndex++;
+  while (endIndex < readAhead.endIndex && !isCached(endIndex)) endIndex++;
   return endIndex > startIndex ? { startIndex, endIndex } : null;
 }
 
 /** A refill waits until half of the window has played, so that the radio can sleep between requests. */
-export function isRefillDue(window: SegmentRun, run: SegmentRun, segmentCount: number): boolean {
-  return window.endIndex === segmentCount || run.startIndex <= (window.startIndex + window.endIndex) / 2;
+export function isRefillDue(readAhead: SegmentRun, run: SegmentRun, segmentCount: number): boolean {
+  return (
+    readAhead.endIndex === segmentCount || run.startIndex <= (readAhead.startIndex + readAhead.endIndex) / 2
+  );
 }
 
 export function computeRetryDelayMs(failureCount: number): number {

@@ -54,7 +54,7 @@ export function openStreamInput(
   const boundaries = [...program.encoding.segments.map(({ offset }) => offset), audio.length];
   const status = createStore<InputStatus>(() => ({ obstacle: null, error: null, receivedByteCount: 0 }));
 
-  let window: SegmentRun = { startIndex: 0, endIndex: 0 };
+  let readAhead: SegmentRun = { startIndex: 0, endIndex: 0 };
   let assembler: SegmentAssembler | null = null;
   let transfer: AbortController | null = null;
   let cancelRetry: Unsubscribe | null = null;
@@ -84,7 +84,7 @@ export function openStreamInput(
     async function receiveBytes(bytes: Uint8Array): Promise<void> {
       failureCount = 0;
       receivedByteCount += bytes.length;
-      const isBufferLow = current.getIndex() - window.startIndex < LOW_BUFFER_SEGMENT_COUNT;
+      const isBufferLow = current.getIndex() - readAhead.startIndex < LOW_BUFFER_SEGMENT_COUNT;
       const isLinkSlow = (throughput.getKbps() ?? Infinity) < computeAudioBitrateKbps(audio);
       setObstacle(isBufferLow && isLinkSlow ? 'slowLink' : null);
       await current.push(bytes);
@@ -126,16 +126,17 @@ export function openStreamInput(
 
   function updateTransfer(): void {
     if (isClosed || status.getState().error) return;
-    const run = findMissingRun(window, (index) => segmentCache.has(work.id, index));
+    const run = findMissingRun(readAhead, (index) => segmentCache.has(work.id, index));
     if (!run) return setObstacle(null);
     // The decoder can see a segment just before the assembler moves on, which is no reason to reconnect.
     const distance = run.startIndex - (assembler?.getIndex() ?? Infinity);
     if (distance !== 0 && distance !== 1) stopTransfer();
-    if (!transfer && !cancelRetry && isRefillDue(window, run, header.segments.length)) void runTransfer(run);
+    if (!transfer && !cancelRetry && isRefillDue(readAhead, run, header.segments.length))
+      void runTransfer(run);
   }
 
   const unpin = segmentCache.pin(
-    (workId, index) => workId === work.id && index >= window.startIndex && index < window.endIndex,
+    (workId, index) => workId === work.id && index >= readAhead.startIndex && index < readAhead.endIndex,
   );
   // A connection does not survive a change of network, and a new network is a reason to retry at once.
   const unsubscribe = network.subscribe(() => {
@@ -152,7 +153,7 @@ export function openStreamInput(
         directoryUri: segmentCache.getDirectoryUri(work.id),
         boundaries,
         onChunkRequested(index) {
-          window = getReadAheadWindow(boundaries, audio.segmentFrameCount / audio.sampleRate, index);
+          readAhead = getReadAheadWindow(boundaries, audio.segmentFrameCount / audio.sampleRate, index);
           updateTransfer();
         },
       },
