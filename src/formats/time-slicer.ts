@@ -2,6 +2,15 @@ import { throwIfCancelled } from '@/errors/app-error';
 
 /** Leaves room for one more unit of work under the 50 ms that the JS thread may be blocked. */
 const SLICE_DURATION_MS = 20;
+const IDLE_TIMEOUT_MS = 10;
+
+/** Timers stop while an Android app is in the background, but idle callbacks do not. Node has only timers. */
+function yieldToEventLoop(): Promise<unknown> {
+  return new Promise((resolve) => {
+    if (typeof requestIdleCallback === 'function') requestIdleCallback(resolve, { timeout: IDLE_TIMEOUT_MS });
+    else setTimeout(resolve, 0);
+  });
+}
 
 /**
  * Returns a function for a long loop to await between units of work. It yields to the event loop when the
@@ -11,7 +20,7 @@ export function createTimeSlicer(signal?: AbortSignal): () => Promise<void> {
   let sliceStartMs = Date.now();
   return async () => {
     if (Date.now() - sliceStartMs >= SLICE_DURATION_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceStartMs = Date.now();
     }
     throwIfCancelled(signal);

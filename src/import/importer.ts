@@ -124,8 +124,8 @@ export function createImporter(dependencies: ImporterDependencies): Importer {
     cancel() {
       abortController.abort();
       abortController = new AbortController();
-      answerRawFormat(null);
       store.setState({ progress: null });
+      answerRawFormat(null);
     },
 
     dismissFailures: () => store.setState({ failures: [] }),

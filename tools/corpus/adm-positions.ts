@@ -46,8 +46,8 @@ function getValues(keyframe: Omit<Keyframe, 'timeMs' | 'curve'>): number[] {
   return [...convertToVector(keyframe), keyframe.gain];
 }
 
-/** ADM objects use only the curves `linear` and `hold`. */
-function evaluateKeyframes(keyframes: readonly Keyframe[], timeMs: number): number[] {
+/** Returns x, y, z and gain. ADM objects use only the curves `linear` and `hold`. */
+export function evaluateKeyframes(keyframes: readonly Keyframe[], timeMs: number): number[] {
   const index = Math.max(0, keyframes.filter((keyframe) => keyframe.timeMs <= timeMs).length - 1);
   const [start, end] = keyframes.slice(index);
   if (start.curve === 'hold') return getValues(start);

@@ -10,6 +10,7 @@ import { createNodeFileSystem } from '../node-file-system';
 import { createTrackDecoder } from '../wasm/track-decoder';
 import { compareAdmPositions } from './adm-positions';
 import { compareEntry, compareRefusal, compareValue, getExpectedRefusal } from './compare-entry';
+import { compareLoudness } from './compare-loudness';
 import { manifestSchema, type ManifestEntry } from './manifest';
 
 /** Decodes the whole file with the engine, which fails if the probe's ranges or counts are wrong. */
@@ -40,6 +41,7 @@ async function checkEntry(directory: string, entry: ManifestEntry): Promise<stri
       ...compareEntry(entry, media),
       ...compareAdmPositions(entry.path, media),
       ...compareSamples(entry, input),
+      ...(await compareLoudness(directory, entry)),
     ];
   } catch (error) {
     return compareRefusal(entry, toAppError(error));

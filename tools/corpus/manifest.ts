@@ -10,6 +10,10 @@ const expectedSchema = z.object({
   artist: z.string().nullish(),
   album: z.string().nullish(),
   picture_count: z.number().optional(),
+  integrated_lufs: z.number().nullish(),
+  bs1770_integrated_lufs: z.number().nullish(),
+  true_peak_dbtp: z.number().nullish(),
+  libebur128_true_peak_dbtp: z.number().nullish(),
   is_silent: z.boolean().optional(),
   adm: z
     .object({ object_count: z.number(), direct_speaker_track_count: z.number(), hoa_track_count: z.number() })
@@ -19,6 +23,7 @@ const expectedSchema = z.object({
 const entrySchema = z.object({
   path: z.string(),
   expected: expectedSchema,
+  ffmpeg_error: z.string().optional(),
   /** For files that the manifest's tool could not read. */
   header_expected: z
     .object({ sample_rate: z.number(), channels: z.number(), frame_count: z.number() })

@@ -7,7 +7,7 @@ type Attributes = Partial<Record<string, string>>;
 /** Builds an `AdmDocument` from XML events, without keeping the blocks. */
 export interface AdmListener {
   document: AdmDocument;
-  openElement(name: string, getAttributes: () => Attributes): void;
+  openElement(name: string, attributes: Attributes): void;
   closeElement(name: string, text: string): void;
 }
 
@@ -127,8 +127,8 @@ export function createAdmListener(): AdmListener {
   return {
     document,
 
-    openElement(name, getAttributes) {
-      leafAttributes = getAttributes();
+    openElement(name, attributes) {
+      leafAttributes = attributes;
       if (name === 'audioBlockFormat') block = createBlock(leafAttributes);
       if (block) return;
       if (name === 'alternativeValueSet') isInAlternativeValues = true;

@@ -1,10 +1,10 @@
 import { AppError } from '@/errors/app-error';
 
-import { getDurationMs, type AudioSource } from '../audio-program';
+import { createChannelSource, getDurationMs, type AudioSource } from '../audio-program';
 import type { ByteReader } from '../byte-reader';
 import { decodeAscii } from '../bytes';
-import { getAudioFormat, type AudioStream } from '../channels/describe-channels';
-import { getLayoutName } from '../channels/layouts';
+import { describeChannels, getAudioFormat, type AudioStream } from '../channels/describe-channels';
+import { getLayoutName, MAX_CHANNEL_COUNT } from '../channels/layouts';
 import { assertPlayable, createAmbisonicsError, createUnsupportedCodecError } from '../format-errors';
 import { findChunk, getRequiredChunk, readHeaderChunk, type Chunk } from '../pcm/chunks';
 import type { AudioDescription, ProbeOptions } from '../probed-media';
@@ -16,11 +16,11 @@ import { parseAxml } from './parse-axml';
 import { parseChna } from './parse-chna';
 import { selectTracks } from './select-tracks';
 
-export const MAX_ADM_TRACK_COUNT = 128;
+const MAX_ADM_TRACK_COUNT = 128;
 const MAX_AXML_BYTE_COUNT = 1024 ** 3;
 const SNIFF_BYTE_COUNT = 16 * 1024;
 
-/** Broadcast WAV also uses `axml` for other metadata, such as an ISRC. */
+/** Broadcast WAV also uses `axml` for other metadata, such as an ISRC or loudness figures. */
 export async function hasAdmDocument(reader: ByteReader, chunks: readonly Chunk[]): Promise<boolean> {
   if (findChunk(chunks, 'bxml')) throw createUnsupportedCodecError('ADM (bxml)');
   const axml = findChunk(chunks, 'axml');
@@ -31,12 +31,9 @@ export async function hasAdmDocument(reader: ByteReader, chunks: readonly Chunk[
     });
   }
   getRequiredChunk(reader, chunks, 'axml');
+  if (findChunk(chunks, 'chna') && axml.length > SNIFF_BYTE_COUNT) return true;
   const head = await reader.read(axml.offset, Math.min(axml.length, SNIFF_BYTE_COUNT));
-  const isComplete = axml.length <= SNIFF_BYTE_COUNT;
-  return (
-    decodeAscii(head, 0, head.length).includes('audioFormatExtended') ||
-    (!isComplete && !!findChunk(chunks, 'chna'))
-  );
+  return /[<:]audio(Object|ChannelFormat|TrackUID)\s/.test(decodeAscii(head, 0, head.length));
 }
 
 function assertHasSources(sources: readonly AudioSource[], document: AdmDocument): void {
@@ -46,7 +43,24 @@ function assertHasSources(sources: readonly AudioSource[], document: AdmDocument
   throw new AppError('noAudio', 'the ADM programme refers to no tracks');
 }
 
-/** Describes an ADM master as an object work, whether or not it has objects besides its beds. */
+/** True if each track is one standard speaker at unit gain, which a channel layout says just as well. */
+function isSingleBed(
+  sources: readonly AudioSource[],
+  labels: readonly ChannelLabel[],
+  trackCount: number,
+): boolean {
+  const isStandardSpeaker = ({ trackIndex, name, keyframes }: AudioSource): boolean => {
+    const [expected] = createChannelSource(labels[trackIndex], trackIndex).keyframes;
+    const [{ azimuthDegrees, elevationDegrees, gain }] = keyframes;
+    const isAtLabel =
+      azimuthDegrees === expected.azimuthDegrees && elevationDegrees === expected.elevationDegrees;
+    return name === labels[trackIndex] && keyframes.length === 1 && gain === 1 && isAtLabel;
+  };
+  const isOneToOne = sources.length === trackCount && new Set(labels).size === trackCount;
+  return isOneToOne && trackCount <= MAX_CHANNEL_COUNT && sources.every(isStandardSpeaker);
+}
+
+/** Describes an ADM file as an object work, or as a channel-based work if it is a single bed. */
 export async function describeAdm(
   reader: ByteReader,
   chunks: readonly Chunk[],
@@ -80,14 +94,19 @@ export async function describeAdm(
     .filter(({ kind }) => kind !== 'object')
     .sort((first, second) => first.trackIndex - second.trackIndex)
     .map(({ name }) => name as ChannelLabel);
+  const masterStream = { ...stream, container: 'ADM BWF' };
+  const ignoredAdmParameters = [...document.ignoredParameters].sort();
+  if (isSingleBed(sources, channelLabels, trackCount)) {
+    return { ...describeChannels(masterStream, [channelLabels]), ignoredAdmParameters };
+  }
   return {
     kind: 'object',
     program: { encoding, sampleRate, frameCount, trackCount, sources, hasDistanceAttenuation: false },
-    format: { ...getAudioFormat(stream), container: 'ADM BWF' },
+    format: getAudioFormat(masterStream),
     channelLayout: getLayoutName(channelLabels),
     channelLabels,
     layoutOrigin: 'file',
     objectCount: sources.length - channelLabels.length,
-    ignoredAdmParameters: [...document.ignoredParameters].sort(),
+    ignoredAdmParameters,
   };
 }
