@@ -50,7 +50,7 @@ async function hashSources(): Promise<string> {
   const hash = createHash('sha256');
   for (const directory of SOURCE_DIRECTORIES.map((name) => path.join(__dirname, name))) {
     for (const name of (await readdir(directory, { recursive: true })).sort()) {
-      if (/\.(ts|mp4)$/.test(name) && !name.includes('__tests__'))
+      if (/\.(ts|mp4|jpg)$/.test(name) && !name.includes('__tests__'))
         hash.update(await readFile(path.join(directory, name)));
     }
   }
@@ -58,7 +58,8 @@ async function hashSources(): Promise<string> {
 }
 
 async function writeAurora(outputDirectory: string, analyzer: LoudnessAnalyzer): Promise<void> {
-  const content = createPackageContent(composeAurora());
+  const artwork = await readFile(path.join(__dirname, 'films/aurora.jpg'));
+  const content = { ...createPackageContent(composeAurora()), artwork };
   const videos: VideoContent[] = [];
   for (const size of FILM_SIZES) {
     const fileName = `aurora-${size.height}.mp4`;

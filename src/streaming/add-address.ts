@@ -10,6 +10,7 @@ import type { Device } from '@/services/device';
 import { writeFile, type FileSystem } from '@/services/file-system';
 
 import { getFileName, normalizeAddress } from './address';
+import { chooseContentHash } from './content-hash';
 import { fetchHeader } from './fetch-header';
 import type { SendRequest } from './http-client';
 import { getHeaderUri } from './streamed-package';
@@ -35,11 +36,18 @@ export async function addAddress(
     header,
     bytes,
   } = await fetchHeader(sendRequest, normalizeAddress(text), signal);
+  // Segment offsets count from 0, as they do in the cache and in the audio file of a download.
+  const media = describePackage(header, 0);
 
   const id = device.createId();
   try {
     writeFile(fileSystem, getHeaderUri(fileSystem, id), bytes);
-    const contentHash = await fileSystem.hashFile(getHeaderUri(fileSystem, id));
+    const byteHash = await fileSystem.hashFile(getHeaderUri(fileSystem, id));
+    const contentHash = await chooseContentHash(dependencies, {
+      byteHash,
+      byteCount,
+      declaredHash: media.declaredHash,
+    });
     throwIfCancelled(signal);
     const existingWork = library.findWorkByHash(contentHash);
     if (existingWork) {
@@ -47,8 +55,6 @@ export async function addAddress(
       library.updateWork(existingWork.id, { uri, byteCount });
       return { ...existingWork, uri, byteCount };
     }
-    // Segment offsets count from 0, as they do in the cache and in the audio file of a download.
-    const media = describePackage(header, 0);
     const location = {
       id,
       source: 'stream',
@@ -59,7 +65,7 @@ export async function addAddress(
       artworkPath: null,
     } as const;
     const work = createNewWork(media, location, getFileName(uri));
-    insertProbedWork(dependencies, work, media);
+    await insertProbedWork(dependencies, work, media);
     return work;
   } finally {
     if (!library.getWork(id)) removeWorkFiles(fileSystem, id);

@@ -1,5 +1,5 @@
 import { encodeHeader } from '@/formats/package/header';
-import { assignPayloadOffsets } from '@/formats/package/payload-layout';
+import { embedVariants } from '@/formats/package/payload-layout';
 import { getPackageExtension } from '@/formats/package/read-package';
 import { getWorkCacheUri } from '@/library/work-storage';
 import type { FileSystem } from '@/services/file-system';
@@ -22,12 +22,10 @@ export async function exportPackage(
 ): Promise<string> {
   const getUri = (fileName: string): string => getDownloadedFileUri(fileSystem, workId, fileName);
   const header = await readStoredHeader(fileSystem, workId);
-  const manifest = assignPayloadOffsets({
-    ...header.manifest,
-    video: header.manifest.video
-      .filter(({ id }) => fileSystem.getByteCount(getUri(getVideoFileName(id))) !== null)
-      .map((variant) => ({ ...variant, uri: undefined })),
-  });
+  const manifest = embedVariants(
+    header.manifest,
+    header.manifest.video.filter(({ id }) => fileSystem.getByteCount(getUri(getVideoFileName(id))) !== null),
+  );
   const headerBytes = await encodeHeader(manifest, header);
   const ranges = [
     { fileName: AUDIO_FILE_NAME, length: manifest.audio.length },

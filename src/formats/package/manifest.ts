@@ -72,6 +72,8 @@ function hasUniqueIds(entries: readonly { id: string }[]): boolean {
 /** Unknown keys are dropped, and with them the reserved `reactive` key. */
 export const manifestSchema = z
   .object({
+    /** Names the work. It stays the same when variants are linked, embedded or left out. */
+    contentHash: sha256Schema.optional(),
     metadata: metadataSchema.prefault({}),
     audio: audioSchema,
     sources: z.array(sourceSchema).min(1).refine(hasUniqueIds, 'ids must be unique'),

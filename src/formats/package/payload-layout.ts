@@ -1,4 +1,4 @@
-import type { Manifest } from './manifest';
+import type { Manifest, ManifestVariant } from './manifest';
 
 /**
  * Returns `manifest` with the offsets of a file that holds the audio, the artwork and then each variant
@@ -16,4 +16,9 @@ export function assignPayloadOffsets(manifest: Manifest): Manifest {
     artwork: manifest.artwork && assignOffset(manifest.artwork),
     video: manifest.video.map((variant) => (variant.uri === undefined ? assignOffset(variant) : variant)),
   };
+}
+
+/** Returns the manifest of the same work with `variants` embedded and every other variant left out. */
+export function embedVariants(manifest: Manifest, variants: readonly ManifestVariant[]): Manifest {
+  return assignPayloadOffsets({ ...manifest, video: variants.map(({ uri, offset, ...variant }) => variant) });
 }

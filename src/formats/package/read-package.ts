@@ -23,6 +23,8 @@ export interface ProbedPackage extends ProbedMedia {
   videoVariants: Omit<VideoVariant, 'workId'>[];
   /** Made at packing. */
   measurement: Measurement | null;
+  /** The manifest's `contentHash`. */
+  declaredHash: string | null;
 }
 
 export function getPackageExtension(manifest: Manifest): 'smxd' | 'smxv' {
@@ -128,6 +130,7 @@ export function describePackage(header: PackageHeader, audioOffset: number): Pro
       sha256: variant.sha256,
     })),
     measurement: measurement ?? null,
+    declaredHash: header.manifest.contentHash ?? null,
   };
 }
 

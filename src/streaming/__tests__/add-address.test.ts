@@ -119,6 +119,19 @@ it('adds a package with other audio and the same tags as another work', async ()
   expect(app.library.listWorkIds({})).toHaveLength(2);
 });
 
+it('keeps the linked and the embedded form of a package apart, each with its own header', async () => {
+  const linked = await host.publish('linked.smxv', host.createVideoContent('linked'));
+  const embedded = await host.publish('embedded.smxv', host.createVideoContent('embedded'));
+  const addresses = [linked.address, embedded.address];
+  for (const address of [...addresses, ...addresses]) await app.streams.addAddress(address);
+  expect(
+    app.library
+      .listWorkIds({})
+      .map((id) => app.library.getWork(id).uri)
+      .sort(),
+  ).toEqual(addresses.sort());
+});
+
 it('takes the file name as the title of a package without one', async () => {
   const { address } = await host.publish('rough-mix.smxd', createTestContent({ tags: EMPTY_TAGS }));
   expect((await app.streams.addAddress(address)).title).toBe('rough-mix');

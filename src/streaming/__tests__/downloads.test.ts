@@ -61,7 +61,7 @@ it('decodes and seeks in a download without a network', async () => {
   const work = await download(noise);
   app.network.setType('none');
   const input = {
-    program: loadAudioProgram(app.database, work.id),
+    program: await loadAudioProgram(app.database, work.id),
     bytes: { type: 'file', uri: `file:///documents/${work.localPath}` },
   };
   const decoder = createTrackDecoder(input, app.fileSystem.readInto);
@@ -173,6 +173,12 @@ describe('prepareFile', () => {
     const { videoVariants, artwork } = await probePackage(createMemoryReader(bytes));
     expect([videoVariants.length, artwork]).toEqual([1, Uint8Array.of(1, 2, 3)]);
     expect(bytes.subarray(videoVariants[0].offset)).toEqual(host.readFile('1080.mp4'));
+  });
+
+  it('keeps the content hash, so that a playlist finds the shared file', async () => {
+    const work = await download(linked);
+    const bytes = app.fileSystem.files.get(await app.downloads.prepareFile(work));
+    expect((await probePackage(createMemoryReader(bytes))).declaredHash).toBe(work.contentHash);
   });
 
   it('rejects with the cause of a failed download', async () => {

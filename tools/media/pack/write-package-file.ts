@@ -9,9 +9,9 @@ import type { AudioSource } from '@/formats/audio-program';
 import { createMemoryReader } from '@/formats/byte-reader';
 import { encodeHeader, readHeader } from '@/formats/package/header';
 import type { Manifest, Payload } from '@/formats/package/manifest';
-import { assignPayloadOffsets } from '@/formats/package/payload-layout';
+import { assignPayloadOffsets, embedVariants } from '@/formats/package/payload-layout';
 import { assertPackagePlayable, createPackageProgram } from '@/formats/package/read-package';
-import type { SegmentEntry } from '@/formats/package/tables';
+import type { SegmentEntry, Tables } from '@/formats/package/tables';
 import type { MediaTags } from '@/formats/probed-media';
 import type { LoudnessAnalyzer } from '@/services/loudness-analyzer';
 
@@ -128,6 +128,12 @@ async function createManifest(
   });
 }
 
+/** The header holds the digest of every payload. Taken with all variants embedded, it ignores where they are. */
+async function computeContentHash(manifest: Manifest, tables: Tables): Promise<string> {
+  return (await describePayload([await encodeHeader(embedVariants(manifest, manifest.video), tables)]))
+    .sha256;
+}
+
 /** Works in constant memory, and replaces `outputPath` only with a complete package. */
 export async function writePackageFile(
   content: PackageContent,
@@ -139,13 +145,13 @@ export async function writePackageFile(
     const audioPath = path.join(temporaryDirectory, 'audio');
     const { segments, maxStreamCount, clippedSampleCount } = await encodeAudio(content, audioPath, options);
     const tables = { segments, sources: content.sources };
-    const manifest = await createManifest(content, audioPath, maxStreamCount);
+    const draft = await createManifest(content, audioPath, maxStreamCount);
+    draft.contentHash = await computeContentHash(draft, tables);
     // Reading the header back refuses, with the app's own checks, whatever the app would refuse.
-    assertPackagePlayable(
-      await readHeader(createMemoryReader(await encodeHeader(manifest, tables))),
-      Infinity,
-    );
+    const header = await readHeader(createMemoryReader(await encodeHeader(draft, tables)));
+    assertPackagePlayable(header, Infinity);
 
+    const { manifest } = header;
     manifest.measurement = await options.analyzer?.analyze(
       {
         program: createPackageProgram(manifest.audio, tables, 0),
