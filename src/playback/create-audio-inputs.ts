@@ -26,7 +26,7 @@ export function createAudioInputs({ services, database, streams }: Dependencies)
       if (services.fileSystem.getByteCount(uri) === null)
         throw new AppError('fileMissing', `no file at ${uri}`);
 
-      const program = loadAudioProgram(database, work.id);
+      const program = await loadAudioProgram(database, work.id);
       const { encoding } = program;
       if (encoding.type === 'platform') return openDecodedWindows(services, work, { ...program, encoding });
       return {
