@@ -26,8 +26,8 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 export interface HrtfTable {
   gridRadius: number;
   tapCount: number;
-  /** One row of integer taps per direction and ear, the left ear first. */
-  tapRows: number[][];
+  /** One row of taps per direction and ear, the left ear first. */
+  tapRows: Int16Array[];
   interauralDelaysMicroseconds: number[];
 }
 
@@ -131,7 +131,7 @@ export function buildTable(measurements: Measurement[]): HrtfTable {
   return {
     gridRadius: GRID_RADIUS,
     tapCount: TAP_COUNT,
-    tapRows: rows.map((row) => row.map((tap) => Math.round((tap / peak) * PEAK_TAP_VALUE))),
+    tapRows: rows.map((row) => Int16Array.from(row, (tap) => Math.round((tap / peak) * PEAK_TAP_VALUE))),
     // A minimum-phase pair has an ITD of its own, so the delay supplies only the remainder.
     interauralDelaysMicroseconds: responses.map((response, index) =>
       Math.round(response.itdMicroseconds - measureItdMicroseconds(mapEars(filters[index], computeSpectrum))),

@@ -8,7 +8,7 @@ function buildUniformTable(taps: number[]) {
   return buildTable([{ azimuthDegrees: 0, elevationDegrees: 0, left, right }]);
 }
 
-function measureLevelDb(taps: number[], frequencyHz: number) {
+function measureLevelDb(taps: Int16Array, frequencyHz: number) {
   const powers = computePowers(computeSpectrum(Float64Array.from(taps)));
   return 10 * Math.log10(powers[Math.round(frequencyHz / BIN_WIDTH_HZ)] / powers[0]);
 }
