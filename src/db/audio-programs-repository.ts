@@ -9,6 +9,7 @@ import {
 } from '@/formats/audio-program';
 import type { AudioDescription, LayoutOrigin } from '@/formats/probed-media';
 import type { ChannelLabel } from '@/formats/speakers';
+import { createTimeSlicer } from '@/formats/time-slicer';
 
 import type { Database } from './database';
 import { audioPrograms, type DetectedLayout } from './tables/audio-programs';
@@ -20,6 +21,8 @@ export interface ProgramDetails {
   detectedLayout: DetectedLayout;
   ignoredAdmParameters: string[];
 }
+
+type SourceRow = typeof objectTracks.$inferInsert;
 
 /** Keeps a statement far below SQLite's limit on bound parameters. */
 const ROWS_PER_INSERT = 100;
@@ -40,14 +43,21 @@ function decodeKeyframe(tuple: KeyframeTuple): Keyframe {
   };
 }
 
-function insertSources(database: Database, workId: string, sources: readonly AudioSource[]): void {
-  const rows = sources.map(({ id, keyframes, ...fields }, sourceIndex) => ({
+function createSourceRow(
+  workId: string,
+  { id, keyframes, ...fields }: AudioSource,
+  sourceIndex: number,
+): SourceRow {
+  return {
     ...fields,
     workId,
     sourceIndex,
     objectId: id,
-    keyframes: keyframes.map(encodeKeyframe),
-  }));
+    keyframes: JSON.stringify(keyframes.map(encodeKeyframe)),
+  };
+}
+
+function insertSourceRows(database: Database, rows: readonly SourceRow[]): void {
   for (let index = 0; index < rows.length; index += ROWS_PER_INSERT) {
     database
       .insert(objectTracks)
@@ -56,42 +66,53 @@ function insertSources(database: Database, workId: string, sources: readonly Aud
   }
 }
 
-/** Call it within the transaction that inserts the work. */
-export function insertAudioProgram(database: Database, workId: string, description: AudioDescription): void {
+/**
+ * Serialises the keyframes in time slices, and returns the function that inserts the program. Call that
+ * within the transaction that inserts the work.
+ */
+export async function prepareProgramInsert(
+  database: Database,
+  workId: string,
+  description: AudioDescription,
+): Promise<() => void> {
   const { sources, ...fields } = description.program;
   const { channelLabels, layoutOrigin, ignoredAdmParameters } = description;
-  database
-    .insert(audioPrograms)
-    .values({
-      ...fields,
-      workId,
-      detectedLayout: { labels: channelLabels, origin: layoutOrigin },
-      ignoredAdmParameters,
-    })
-    .run();
-  insertSources(database, workId, sources);
+  const yieldIfDue = createTimeSlicer();
+  const sourceRows: SourceRow[] = [];
+  for (const source of sources) {
+    sourceRows.push(createSourceRow(workId, source, sourceRows.length));
+    await yieldIfDue();
+  }
+  return () => {
+    const detectedLayout = { labels: channelLabels, origin: layoutOrigin };
+    database
+      .insert(audioPrograms)
+      .values({ ...fields, workId, detectedLayout, ignoredAdmParameters })
+      .run();
+    insertSourceRows(database, sourceRows);
+  };
 }
 
 function selectProgramRow(database: Database, workId: string): typeof audioPrograms.$inferSelect | undefined {
   return database.select().from(audioPrograms).where(eq(audioPrograms.workId, workId)).get();
 }
 
-export function loadAudioProgram(database: Database, workId: string): AudioProgram {
+export async function loadAudioProgram(database: Database, workId: string): Promise<AudioProgram> {
   const row = selectProgramRow(database, workId);
   if (!row) throw new AppError('fileMissing', `work ${workId} has no audio program`);
-  const sources = database
+  const yieldIfDue = createTimeSlicer();
+  const sourceRows = database
     .select()
     .from(objectTracks)
     .where(eq(objectTracks.workId, workId))
     .orderBy(asc(objectTracks.sourceIndex))
-    .all()
-    .map(({ objectId, name, kind, trackIndex, keyframes }) => ({
-      id: objectId,
-      name,
-      kind,
-      trackIndex,
-      keyframes: keyframes.map(decodeKeyframe),
-    }));
+    .all();
+  const sources: AudioSource[] = [];
+  for (const { objectId, name, kind, trackIndex, keyframes } of sourceRows) {
+    const tuples: KeyframeTuple[] = JSON.parse(keyframes);
+    sources.push({ id: objectId, name, kind, trackIndex, keyframes: tuples.map(decodeKeyframe) });
+    await yieldIfDue();
+  }
   const { encoding, sampleRate, frameCount, trackCount, hasDistanceAttenuation } = row;
   return { encoding, sampleRate, frameCount, trackCount, hasDistanceAttenuation, sources };
 }
@@ -117,5 +138,8 @@ export function updateChannelLabels(
   const userLabels = isUserChoice ? labels : null;
   database.update(audioPrograms).set({ userLabels }).where(eq(audioPrograms.workId, workId)).run();
   database.delete(objectTracks).where(eq(objectTracks.workId, workId)).run();
-  insertSources(database, workId, labels.map(createChannelSource));
+  insertSourceRows(
+    database,
+    labels.map((label, index) => createSourceRow(workId, createChannelSource(label, index), index)),
+  );
 }

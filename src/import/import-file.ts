@@ -1,5 +1,6 @@
 import type { Database } from '@/db/database';
 import { throwIfCancelled, toAppError } from '@/errors/app-error';
+import type { ProbedPackage } from '@/formats/package/read-package';
 import { describeRawPcm, hasRawPcmExtension, type RawPcmFormat } from '@/formats/pcm/raw-pcm';
 import { isPlaylistFile } from '@/formats/playlist/playlist-file';
 import { probeMedia } from '@/formats/probe-media';
@@ -12,6 +13,7 @@ import type { Device } from '@/services/device';
 import type { SourceFile } from '@/services/file-picker';
 import { withReader, type FileSystem } from '@/services/file-system';
 import type { ImageResizer } from '@/services/image-resizer';
+import { chooseContentHash } from '@/streaming/content-hash';
 
 import type { ImportOutcome, ImportProgress, RawFormatRequest } from './importer-types';
 import { insertProbedWork } from './insert-probed-work';
@@ -52,7 +54,7 @@ function identifyFile(
   uri: string,
   fileName: string,
   options: ProbeOptions,
-): Promise<ProbedMedia | 'playlist' | 'rawPcm'> {
+): Promise<ProbedMedia | ProbedPackage | 'playlist' | 'rawPcm'> {
   return withReader(fileSystem, uri, async (reader) => {
     try {
       return await probeMedia(reader, options);
@@ -101,7 +103,7 @@ async function importIntoDirectory(
   throwIfCancelled(signal);
 
   reportProgress('reading', 0);
-  const [content, contentHash] = await Promise.all([
+  const [content, byteHash] = await Promise.all([
     identifyFile(fileSystem, stagedUri, file.name, {
       signal,
       onProgress: (fraction) => reportProgress('reading', fraction),
@@ -113,10 +115,12 @@ async function importIntoDirectory(
     await playlists.importFile(stagedUri);
     return { type: 'playlist' };
   }
+  const byteCount = fileSystem.getByteCount(stagedUri) ?? 0;
+  const declaredHash = content !== 'rawPcm' && 'declaredHash' in content ? content.declaredHash : null;
+  const contentHash = await chooseContentHash(dependencies, { byteHash, byteCount, declaredHash });
   const existingWork = library.findWorkByHash(contentHash);
   if (existingWork) return reuseWork(dependencies, existingWork, stagedUri);
 
-  const byteCount = fileSystem.getByteCount(stagedUri) ?? 0;
   let media: ProbedMedia;
   if (content === 'rawPcm') {
     const rawFormat = await requestRawFormat({ fileName: file.name, byteCount });
@@ -141,7 +145,7 @@ async function importIntoDirectory(
     byteCount,
     artworkPath,
   } as const;
-  insertProbedWork(dependencies, createNewWork(media, location, file.name), media);
+  await insertProbedWork(dependencies, createNewWork(media, location, file.name), media);
   return { type: 'added', workId };
 }
 

@@ -1,4 +1,4 @@
-import { insertAudioProgram } from '@/db/audio-programs-repository';
+import { prepareProgramInsert } from '@/db/audio-programs-repository';
 import type { Database } from '@/db/database';
 import { insertPackedMeasurement } from '@/db/measurements-repository';
 import { insertVideoVariants } from '@/db/video-variants-repository';
@@ -8,13 +8,14 @@ import type { Library } from '@/library/library';
 import type { Work } from '@/library/work';
 
 /** Adds the work with its program and, for a package, its variants and measurement, in one transaction. */
-export function insertProbedWork(
+export async function insertProbedWork(
   { database, library }: { database: Database; library: Pick<Library, 'addWork'> },
   work: Work,
   media: ProbedMedia | ProbedPackage,
-): void {
+): Promise<void> {
+  const insertProgram = await prepareProgramInsert(database, work.id, media);
   library.addWork(work, () => {
-    insertAudioProgram(database, work.id, media);
+    insertProgram();
     if (!('videoVariants' in media)) return;
     insertVideoVariants(database, work.id, media.videoVariants);
     if (media.measurement) insertPackedMeasurement(database, work.id, media.measurement);

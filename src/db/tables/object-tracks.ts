@@ -26,7 +26,8 @@ export const objectTracks = sqliteTable(
     name: text('name').notNull(),
     kind: text('kind', { enum: ['speaker', 'lfe', 'object'] }).notNull(),
     trackIndex: integer('track_index').notNull(),
-    keyframes: text('keyframes', { mode: 'json' }).$type<KeyframeTuple[]>().notNull(),
+    /** `KeyframeTuple[]` as JSON. The repository converts it, because it yields between rows. */
+    keyframes: text('keyframes').notNull(),
   },
   (table) => [primaryKey({ columns: [table.workId, table.sourceIndex] })],
 );

@@ -38,7 +38,7 @@ it('stores the program so that it loads unchanged', async () => {
     { blocks: buildDolbyBlocks(1000, (timeMs) => ({ X: Math.sin(timeMs / 100), Y: 1 })) },
   ]);
   await importBytes('master.wav', bytes);
-  expect(loadAudioProgram(database, listWorks()[0].id)).toEqual((await probeBytes(bytes)).program);
+  expect(await loadAudioProgram(database, listWorks()[0].id)).toEqual((await probeBytes(bytes)).program);
 });
 
 it("leaves the user's original as it is", async () => {
@@ -182,7 +182,7 @@ describe('M4A', () => {
       frameCount: 8192,
     });
     await importBytes('a.m4a', readFixture('long-aac.m4a'));
-    expect(loadAudioProgram(database, listWorks()[0].id)).toMatchObject({
+    expect(await loadAudioProgram(database, listWorks()[0].id)).toMatchObject({
       sampleRate: 96000,
       trackCount: 2,
       frameCount: 2 * 624_000,

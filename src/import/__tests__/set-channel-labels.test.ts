@@ -14,7 +14,7 @@ async function importEightChannels() {
 it('moves the channels to the speakers of the new layout', async () => {
   const { importer, database, workId, listWorks } = await importEightChannels();
   importer.setChannelLabels(workId, LAYOUTS['5.1.2']);
-  expect(loadAudioProgram(database, workId).sources[6]).toMatchObject({
+  expect((await loadAudioProgram(database, workId)).sources[6]).toMatchObject({
     trackIndex: 6,
     keyframes: [{ azimuthDegrees: 90, elevationDegrees: 30 }],
   });
