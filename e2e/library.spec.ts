@@ -7,6 +7,7 @@ import {
   listTitles,
   openMenu,
   updateWork,
+  waitForArtwork,
 } from './support/library';
 import { expect, test } from './support/test';
 
@@ -102,7 +103,9 @@ test.describe('with the samples', () => {
     await page.goBack();
     await navigate(page, '/list/recentlyAdded');
     await expect(getEntry(page, 'Glass Orbit')).toBeVisible();
-    await page.waitForTimeout(3000);
+    await waitForArtwork(page);
+    // The image fades in.
+    await page.waitForTimeout(2000);
     const row = await getEntry(page, 'Glass Orbit').elementHandle();
     const counts = await row.evaluate(async (element, id) => {
       const { library } = window.preview.runtime;

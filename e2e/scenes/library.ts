@@ -34,6 +34,23 @@ async function addHistory(page: Page): Promise<void> {
   await updateWork(page, 'Glass Orbit', { resumePositionMs: 18_000 });
 }
 
+/** A nearly white cover is the worst case for the text over it. */
+async function addLightCover(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    const canvas = new OffscreenCanvas(600, 600);
+    const context = canvas.getContext('2d');
+    context.fillStyle = '#fbf7ee';
+    context.fillRect(0, 0, 600, 600);
+    context.fillStyle = '#e4572e';
+    context.arc(360, 280, 130, 0, 2 * Math.PI);
+    context.fill();
+    const bytes = new Uint8Array(await (await canvas.convertToBlob()).arrayBuffer());
+    const { files, documentDirectoryUri } = window.preview.services.fileSystem;
+    files.set(`${documentDirectoryUri}/cover.png`, bytes);
+  });
+  await updateWork(page, 'Glass Orbit', { artworkPath: 'cover.png' });
+}
+
 async function addPlaylists(page: Page): Promise<void> {
   await createPlaylist(page, 'Evening', EVENING_TITLES);
   await createPlaylist(page, 'Mix review', ['Fireflies', 'Aurora']);
@@ -78,6 +95,7 @@ const lengthenTitle = (page: Page) => updateWork(page, 'Glass Orbit', { title: L
 export const scenes: Scene[] = [
   { ...createScene('home-empty'), library: 'empty' },
   createScene('home', addHistory),
+  createScene('home-cover', addHistory, addLightCover),
   createScene('home-long-title', addHistory, lengthenTitle),
   createScene('home-scrolled', addHistory, (page) => getHomeRow(page, 'Packages').scrollIntoViewIfNeeded()),
   createScene('search', search('r')),

@@ -45,7 +45,7 @@ function createOrder(query: WorkQuery): SQL {
   return sql.join(SORT_ORDERS[query.sort ?? getDefaultSort(query.row)], sql`, `);
 }
 
-// Both lists read raw values: drizzle's mapping of 10,000 rows to objects takes longer than the query.
+// Ids are read as JSON arrays: fetching 10,000 rows one by one takes longer than the query.
 export function selectWorkIds(database: Database, query: WorkQuery): string[] {
   const select = database
     .select({ id: works.id })
@@ -53,7 +53,8 @@ export function selectWorkIds(database: Database, query: WorkQuery): string[] {
     .where(createCondition(query))
     .orderBy(createOrder(query))
     .limit(query.limit ?? NO_LIMIT);
-  return database.values<[string]>(select).map((row) => row[0]);
+  const [[json]] = database.values<[string]>(sql`select json_group_array(id) from ${select}`);
+  return JSON.parse(json);
 }
 
 /** Groups spellings of one artist that differ in case or accents. Unknown artists come last. */

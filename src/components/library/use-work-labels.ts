@@ -6,6 +6,8 @@ export interface WorkLabels {
   /** Such as "7.1.4", "24 objects" or "Stereo". */
   getFormatLabel(work: Work): string;
   getArtistLabel(work: Pick<Work, 'artist'>): string;
+  /** "Streamed" or "Downloaded". Null for an imported work. */
+  getLocationLabel(work: Work): string | null;
 }
 
 /** Joins independent facts into one line, leaving out the missing ones. */
@@ -21,6 +23,10 @@ export function useWorkLabels(): WorkLabels {
       if (channelLayout === '1.0') return t('library.format.mono');
       if (channelLayout === '2.0') return t('library.format.stereo');
       return channelLayout || format.container;
+    },
+    getLocationLabel({ source, downloadState }) {
+      if (source === 'local') return null;
+      return t(downloadState === 'done' ? 'library.menu.downloaded' : 'library.menu.streamed');
     },
     getArtistLabel: ({ artist }) => artist || t('common.unknownArtist'),
   };

@@ -32,11 +32,8 @@ interface MenuContentProps {
 function MenuContent({ work, children, onSelect, onOpenSheet }: MenuContentProps): ReactElement {
   const { t } = useTranslation();
   const { formatByteCount } = useFormatters();
-  const { getArtistLabel } = useWorkLabels();
+  const { getArtistLabel, getLocationLabel } = useWorkLabels();
   const { library, playback, workSharing, notices } = useRuntime();
-  const isStream = work.source === 'stream';
-  const location =
-    isStream && t(work.downloadState === 'done' ? 'library.menu.downloaded' : 'library.menu.streamed');
 
   function playNext(): void {
     playback.playNext(work.id);
@@ -48,7 +45,7 @@ function MenuContent({ work, children, onSelect, onOpenSheet }: MenuContentProps
       <MenuHeader
         artwork={<WorkArtwork work={work} style={ROW_ARTWORK_STYLE} />}
         title={work.title}
-        detail={joinFacts(getArtistLabel(work), location, formatByteCount(work.byteCount))}
+        detail={joinFacts(getArtistLabel(work), getLocationLabel(work), formatByteCount(work.byteCount))}
       />
       {children}
       <Row
@@ -69,7 +66,7 @@ function MenuContent({ work, children, onSelect, onOpenSheet }: MenuContentProps
         title={t('library.menu.playNext')}
         onPress={() => onSelect(playNext)}
       />
-      {isStream && <DownloadMenuRow work={work} onSelect={onSelect} />}
+      {work.source === 'stream' && <DownloadMenuRow work={work} onSelect={onSelect} />}
       <Row
         variant="menu"
         icon="share"

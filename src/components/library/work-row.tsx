@@ -67,7 +67,7 @@ export function WorkRow({
   const work = useWork(workId);
   const isCurrent = useIsCurrentWork(workId);
   const { formatDuration } = useFormatters();
-  const { getArtistLabel, getFormatLabel } = useWorkLabels();
+  const { getArtistLabel, getFormatLabel, getLocationLabel } = useWorkLabels();
   if (!work) return null;
 
   const rowProps = {
@@ -89,7 +89,7 @@ export function WorkRow({
       artwork={<WorkArtwork work={work} style={ROW_ARTWORK_STYLE} />}
       details={[
         getArtistLabel(work),
-        detail ?? joinFacts(getFormatLabel(work), formatDuration(work.durationMs)),
+        detail ?? joinFacts(getFormatLabel(work), formatDuration(work.durationMs), getLocationLabel(work)),
       ]}
     />
   );
