@@ -23,23 +23,21 @@ export function useDockHeight(hasNavigationBar: boolean): number {
   );
 }
 
-interface DockLayoutProps {
+interface DockProps {
   hasNavigationBar: boolean;
-  children: ReactNode;
+  onOpenPlayer(): void;
 }
 
-/** Floats the mini player and the navigation bar over a screen, and tells the screen how much they cover. */
-export function DockLayout({ hasNavigationBar, children }: DockLayoutProps): ReactElement {
+/** The mini player and the navigation bar, floating over a fade at the bottom of their parent. */
+export function Dock({ hasNavigationBar, onOpenPlayer }: DockProps): ReactElement {
   const { colors } = useTheme();
-  const router = useRouter();
   const { bottom, left, right } = useSafeAreaInsets();
   const dockHeight = useDockHeight(hasNavigationBar);
   return (
-    <View style={styles.screen}>
-      <DockHeightContext value={dockHeight}>{children}</DockHeightContext>
+    <>
       <LinearGradient
-        colors={[applyOpacity(colors.surface, 0), applyOpacity(colors.surface, 0.92), colors.surface]}
-        locations={[0, 0.45, 1]}
+        colors={[applyOpacity(colors.surface, 0), applyOpacity(colors.surface, 0.96), colors.surface]}
+        locations={[0, 0.45, 0.7]}
         style={[styles.fade, { height: dockHeight && dockHeight + bottom + SPACING.lg }]}
       />
       <View
@@ -48,9 +46,25 @@ export function DockLayout({ hasNavigationBar, children }: DockLayoutProps): Rea
           { bottom: bottom + DOCK_GAP, left: left + SPACING.md, right: right + SPACING.md },
         ]}
       >
-        <MiniPlayer onPress={() => router.navigate('/player')} />
+        <MiniPlayer onPress={onOpenPlayer} />
         {hasNavigationBar && <NavigationBar />}
       </View>
+    </>
+  );
+}
+
+interface DockLayoutProps {
+  hasNavigationBar: boolean;
+  children: ReactNode;
+}
+
+/** Floats the dock over a screen, and tells the screen how much it covers. */
+export function DockLayout({ hasNavigationBar, children }: DockLayoutProps): ReactElement {
+  const router = useRouter();
+  return (
+    <View style={styles.screen}>
+      <DockHeightContext value={useDockHeight(hasNavigationBar)}>{children}</DockHeightContext>
+      <Dock hasNavigationBar={hasNavigationBar} onOpenPlayer={() => router.navigate('/player')} />
     </View>
   );
 }

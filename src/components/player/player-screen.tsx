@@ -13,11 +13,12 @@ import { useWindowLayout } from '@/theme/use-window-layout';
 
 import { InfoPanel } from '../info/info-panel';
 import { useWorkTint } from '../library/use-work-tint';
+import { Dock } from '../navigation/dock-layout';
 import { Button } from '../ui/button';
 import { ScrollScreen, useColumnPadding, useGoBack } from '../ui/screen';
 import { StateMessage } from '../ui/state-message';
 import { useSwipeDown } from '../ui/use-swipe-down';
-import { MINI_PLAYER_HEIGHT, MiniPlayer } from './mini-player';
+import { MINI_PLAYER_HEIGHT } from './mini-player';
 import { PlayerControls } from './player-controls';
 import { PLAYER_TABS, PlayerHeader, type PlayerTab } from './player-header';
 import { PlayerVisual } from './player-visual';
@@ -36,26 +37,25 @@ interface LayoutProps {
 function PortraitLayout({ work, tab, header, visual, onShowArtwork }: LayoutProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const columnPadding = useColumnPadding();
+  const isInfoShown = tab === 'info';
   const paddingBottom = bottom + SPACING.sm;
   return (
-    <View style={[styles.fill, columnPadding, { paddingTop: top }]}>
-      {header}
-      {tab === 'info' ? (
-        <>
+    <>
+      <View style={[styles.fill, columnPadding, { paddingTop: top }]}>
+        {header}
+        {isInfoShown ? (
           <InfoPanel work={work} bottomInset={paddingBottom + MINI_PLAYER_HEIGHT + SPACING.lg} />
-          <View style={[styles.miniPlayer, { bottom: paddingBottom }]}>
-            <MiniPlayer onPress={onShowArtwork} />
-          </View>
-        </>
-      ) : (
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.stack, { paddingBottom }]}>
-          {visual}
-          <View style={styles.portraitControls}>
-            <PlayerControls work={work} />
-          </View>
-        </ScrollView>
-      )}
-    </View>
+        ) : (
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.stack, { paddingBottom }]}>
+            {visual}
+            <View style={styles.portraitControls}>
+              <PlayerControls work={work} />
+            </View>
+          </ScrollView>
+        )}
+      </View>
+      {isInfoShown && <Dock hasNavigationBar={false} onOpenPlayer={onShowArtwork} />}
+    </>
   );
 }
 
@@ -134,7 +134,6 @@ const styles = StyleSheet.create({
   tint: { position: 'absolute', inset: 0 },
   stack: { flexGrow: 1, gap: SPACING.md },
   portraitControls: { paddingHorizontal: SPACING.sm },
-  miniPlayer: { position: 'absolute', left: SPACING.md, right: SPACING.md },
   columns: { flex: 1, flexDirection: 'row', gap: SPACING.lg },
   landscapeControls: { flex: 1, maxWidth: MAX_CONTROLS_WIDTH },
   centered: { flexGrow: 1, justifyContent: 'center', paddingTop: SPACING.sm, paddingHorizontal: SPACING.sm },
