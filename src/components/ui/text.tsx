@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorRole } from '@/theme/color-schemes';
@@ -8,6 +8,14 @@ import { TEXT_STYLES, type TextVariant } from '@/theme/tokens';
 import { useDirection } from './layout-direction';
 
 const MAX_FONT_SCALE = 2;
+
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff]/;
+
+/** In a right-to-left layout, keeps a Latin title or a figure with its unit in its own order. */
+function isolateLeftToRightText(children: ReactNode): ReactNode {
+  const isLeftToRight = typeof children === 'string' && !RIGHT_TO_LEFT_LETTER.test(children);
+  return isLeftToRight ? `\u2066${children}\u2069` : children;
+}
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,6 +31,7 @@ export function Text({
   isTabular,
   isCentered,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
@@ -38,7 +47,9 @@ export function Text({
         isCentered && styles.centered,
         style,
       ]}
-    />
+    >
+      {writingDirection === 'rtl' ? isolateLeftToRightText(children) : children}
+    </NativeText>
   );
 }
 
