@@ -14,6 +14,9 @@ export const CLICK_COUNT = 7;
 /** Manual adjustment reaches beyond the test's range, because AirPlay delays by about 2 s. */
 export const MAX_LATENCY_MS = 2500;
 
+/** -12 dB, since this click reaches an ear, possibly at the volume that the test needed. */
+const MANUAL_CLICK_GAIN = 0.25;
+
 export type LatencyFailure = DetectionFailure | 'outputChanged';
 
 export type LatencyTest =
@@ -124,7 +127,7 @@ export function createLatency({ services, settings, output, playback }: LatencyD
 
     playClick() {
       playback.pause();
-      return latencyProbe.playSignal(click);
+      return latencyProbe.playSignal(click.map((sample) => MANUAL_CLICK_GAIN * sample));
     },
   };
 }

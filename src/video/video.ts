@@ -103,7 +103,8 @@ export function createVideo(dependencies: VideoDependencies): Video {
   function load(work: Work, variant: VideoVariant): void {
     unload();
     store.setState({ variant });
-    loadedAtMs = performance.now();
+    // A size that was chosen before the link was measured may be replaced at once.
+    loadedAtMs = streams.getThroughputKbps() === null ? -Infinity : performance.now();
     const isRemote = streams.locateVariant(work, variant) === 'remote';
     picturePlayback = startPicturePlayback({
       videoPlayer,

@@ -118,6 +118,16 @@ describe('size', () => {
     expect(getSession().uri).toBe('720.mp4');
   });
 
+  it('starts small on an unmeasured link and switches up at the first measurement', async () => {
+    const { state, showPicture, playSeconds, videoPlayer } = await createVideoFixture();
+    state.throughputKbps = null;
+    showPicture();
+    await playSeconds(1);
+    state.throughputKbps = 20_000;
+    await playSeconds(2);
+    expect(videoPlayer.sessions.map((session) => session.uri)).toEqual(['480.mp4', '1080.mp4']);
+  });
+
   it('keeps a manual size when the throughput falls', async () => {
     const { video, state, playSeconds, getSession } = await startPicture();
     video.selectVariant('1080');
