@@ -44,9 +44,15 @@ test('the demo plays', async ({ page }) => {
 
 test('a headerless file plays with the format that the user states', async ({ page }) => {
   await pickFiles(page, { 'stem.raw': buildToneWav(6).subarray(44) });
-  for (const name of ['16 kHz', '16-bit', '5.1'])
-    await page.getByRole('radio', { name, exact: true }).click();
-  await expect(page.getByRole('dialog')).toContainText('0:08');
+  for (const [field, choice] of [
+    ['Sample rate', /^16 kHz/],
+    ['Sample format', /^16-bit/],
+    ['Layout', /^5\.1 L/],
+  ] as const) {
+    await page.getByRole('button', { name: field }).click();
+    await page.getByRole('radio', { name: choice }).click();
+  }
+  await expect(page.getByRole('dialog', { name: 'Describe this file' })).toContainText('0:08');
   await page.getByRole('button', { name: 'Import', exact: true }).click();
   await expectPlaybackToAdvance(page);
 });

@@ -4,6 +4,7 @@ import { insertPackedMeasurement } from '@/db/measurements-repository';
 import { insertVideoVariants } from '@/db/video-variants-repository';
 import type { ProbedPackage } from '@/formats/package/read-package';
 import type { ProbedMedia } from '@/formats/probed-media';
+import { createTimeSlicer } from '@/formats/time-slicer';
 import type { Library } from '@/library/library';
 import type { Work } from '@/library/work';
 
@@ -13,11 +14,15 @@ export async function insertProbedWork(
   work: Work,
   media: ProbedMedia | ProbedPackage,
 ): Promise<void> {
+  const yieldIfDue = createTimeSlicer();
   const insertProgram = await prepareProgramInsert(database, work.id, media);
+  // The transaction cannot yield, so a large one gets a time slice of its own.
+  await yieldIfDue();
   library.addWork(work, () => {
     insertProgram();
     if (!('videoVariants' in media)) return;
     insertVideoVariants(database, work.id, media.videoVariants);
     if (media.measurement) insertPackedMeasurement(database, work.id, media.measurement);
   });
+  await yieldIfDue();
 }

@@ -3,25 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { ChoiceSetting } from '@/components/settings/choice-setting';
 import { Button } from '@/components/ui/button';
 import { SheetActions } from '@/components/ui/confirm-sheet';
 import { Group, ValueTile } from '@/components/ui/group';
 import { Sheet } from '@/components/ui/sheet';
 import type { SampleFormat } from '@/formats/audio-program';
-import { LAYOUT_NAMES } from '@/formats/channels/layouts';
+import { LAYOUT_NAMES, LAYOUTS } from '@/formats/channels/layouts';
 import { SAMPLE_FORMATS } from '@/formats/pcm/pcm-stream';
 import { measureRawPcm, type RawPcmFormat } from '@/formats/pcm/raw-pcm';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useRuntime } from '@/runtime/runtime-context';
 import { SPACING } from '@/theme/tokens';
 
-import { ChipChoice } from './chip-choice';
 import { useFormatSampleRate } from './use-format-sample-rate';
 
 // prettier-ignore
 const SAMPLE_RATES = [8000, 11_025, 16_000, 22_050, 24_000, 32_000, 44_100, 48_000, 88_200, 96_000, 176_400, 192_000, 352_800, 384_000];
 const SAMPLE_FORMAT_NAMES = Object.keys(SAMPLE_FORMATS) as SampleFormat[];
-const LAYOUT_CHOICES = [...LAYOUT_NAMES].sort();
+const BYTE_ORDERS = ['littleEndian', 'bigEndian'] as const;
+const LAYOUT_OPTIONS = [...LAYOUT_NAMES]
+  .sort()
+  .map((value) => ({ value, label: value, detail: LAYOUTS[value].join(' ') }));
 const DEFAULT_FORMAT: RawPcmFormat = {
   sampleRate: 48_000,
   sampleFormat: 's24',
@@ -54,37 +57,38 @@ export function RawFormatSheet(): ReactElement {
       message={t('rawFormat.message', { name: request?.fileName })}
       onClose={() => importer.answerRawFormat(null)}
     >
-      <ChipChoice
-        title={t('format.sampleRate')}
-        values={SAMPLE_RATES}
-        value={format.sampleRate}
-        getLabel={formatSampleRate}
-        onChange={(sampleRate) => setFormat({ ...format, sampleRate })}
-      />
-      <ChipChoice
-        title={t('rawFormat.sampleFormat')}
-        values={SAMPLE_FORMAT_NAMES}
-        value={format.sampleFormat}
-        getLabel={describeSampleFormat}
-        onChange={(sampleFormat) => setFormat({ ...format, sampleFormat })}
-      />
-      {SAMPLE_FORMATS[format.sampleFormat].byteCount > 1 && (
-        <ChipChoice
-          title={t('rawFormat.byteOrder')}
-          values={[false, true]}
-          value={format.isBigEndian}
-          getLabel={(isBigEndian) => (isBigEndian ? t('rawFormat.bigEndian') : t('rawFormat.littleEndian'))}
-          onChange={(isBigEndian) => setFormat({ ...format, isBigEndian })}
-        />
-      )}
-      <ChipChoice
-        title={t('format.layout')}
-        values={LAYOUT_CHOICES}
-        value={format.layoutName}
-        onChange={(layoutName) => setFormat({ ...format, layoutName })}
-      />
-      <View style={styles.summary}>
+      <View style={styles.fields}>
         <Group footer={hasPartialFrame ? t('rawFormat.mismatch') : undefined}>
+          <ChoiceSetting
+            icon="peak"
+            title={t('format.sampleRate')}
+            options={SAMPLE_RATES.map((value) => ({ value, label: formatSampleRate(value) }))}
+            value={format.sampleRate}
+            onChange={(sampleRate) => setFormat({ ...format, sampleRate })}
+          />
+          <ChoiceSetting
+            icon="tune"
+            title={t('rawFormat.sampleFormat')}
+            options={SAMPLE_FORMAT_NAMES.map((value) => ({ value, label: describeSampleFormat(value) }))}
+            value={format.sampleFormat}
+            onChange={(sampleFormat) => setFormat({ ...format, sampleFormat })}
+          />
+          {SAMPLE_FORMATS[format.sampleFormat].byteCount > 1 && (
+            <ChoiceSetting
+              icon="replace"
+              title={t('rawFormat.byteOrder')}
+              options={BYTE_ORDERS.map((value) => ({ value, label: t(`rawFormat.${value}`) }))}
+              value={format.isBigEndian ? 'bigEndian' : 'littleEndian'}
+              onChange={(byteOrder) => setFormat({ ...format, isBigEndian: byteOrder === 'bigEndian' })}
+            />
+          )}
+          <ChoiceSetting
+            icon="surround"
+            title={t('format.layout')}
+            options={LAYOUT_OPTIONS}
+            value={format.layoutName}
+            onChange={(layoutName) => setFormat({ ...format, layoutName })}
+          />
           <ValueTile label={t('rawFormat.duration')} value={formatDuration(durationMs)} />
         </Group>
       </View>
@@ -96,4 +100,4 @@ export function RawFormatSheet(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ summary: { padding: SPACING.sm } });
+const styles = StyleSheet.create({ fields: { padding: SPACING.sm } });
