@@ -27,7 +27,7 @@ const BOX = { x: 0, y: 0, width: 400, height: 400 };
 
 export const VIEWPORT = {
   roomBox: BOX,
-  labels: { bounds: BOX, getSize: () => ({ width: 60, height: 16 }) },
+  labels: { bounds: BOX, landmarkBounds: BOX, getSize: () => ({ width: 60, height: 16 }) },
   isMotionReduced: true,
 };
 

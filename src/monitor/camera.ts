@@ -15,7 +15,7 @@ export interface Camera {
 export type CameraPreset = 'room' | 'top' | 'side' | 'head';
 
 const ORBIT_LENS = { zoom: 1, perspective: 0.2, fitRadius: 1.24, headCoupling: 0 };
-const PLAN_LENS = { zoom: 1, perspective: 0, fitRadius: 1.06, headCoupling: 0 };
+const PLAN_LENS = { zoom: 1, perspective: 0, fitRadius: 1.15, headCoupling: 0 };
 
 export const CAMERA_PRESETS: Record<CameraPreset, Camera> = {
   room: { ...ORBIT_LENS, azimuthDegrees: -14, elevationDegrees: 33 },

@@ -1,14 +1,16 @@
 import type { Vector } from '@/head-tracking/quaternion';
 
 import { HEAD_RADIUS_UNITS } from './draw/draw-listener';
-import type { SceneMarks } from './draw/draw-sources';
+import { SELECTION_RING_PIXELS, type SceneMarks } from './draw/draw-sources';
 import { layOutLabels, type LabelKey, type LabelLayout, type LabelRequest } from './label-layout';
-import { createScreenPoint, type Box, type Projection } from './projection';
+import { createScreenPoint, type Box, type Projection, type ScreenPoint } from './projection';
 import { REACH_UNITS, type Room } from './room';
 import { CROWD_SIZE, type Dot, type Scene } from './scene';
 
 export interface LabelFrame {
+  /** Where the labels of sources may go. */
   bounds: Box;
+  landmarkBounds: Box;
   /** Returns undefined for a label that does not exist or is not measured yet. */
   getSize(key: LabelKey): { width: number; height: number } | undefined;
 }
@@ -18,11 +20,15 @@ const CROWD_LABEL_COUNT = 10;
 const SHOWN_BONUS = 0.25;
 const SELECTED_BONUS = 10;
 
-function listLandmarks({ floorZ, ceilingZ }: Room): [LabelKey, Vector][] {
+function listLandmarks({ floorZ, ceilingZ }: Room, projection: Projection): [LabelKey, Vector][] {
+  // 1 when the camera looks at a side wall, so that left and right coincide and the front wall is a line.
+  const sideness = Math.abs(projection.right[0]);
+  const front: [LabelKey, Vector] = ['front', [1.07 - 0.27 * sideness, 0, ceilingZ * 0.56]];
+  if (sideness > 0.98) return [front];
   return [
-    ['front', [1, 0, ceilingZ * 0.56]],
-    ['left', [-0.55, 0.78, floorZ]],
-    ['right', [-0.55, -0.78, floorZ]],
+    front,
+    ['left', [-0.72, 0.76, floorZ]],
+    ['right', [-0.72, -0.76, floorZ]],
     ['reach', [-REACH_UNITS + 0.1, 0, floorZ]],
   ];
 }
@@ -52,20 +58,28 @@ export function layOutSceneLabels(
   frame: LabelFrame,
   previousLayout: LabelLayout,
 ): LabelLayout {
-  const requests: LabelRequest[] = [];
-  function addRequest(key: LabelKey, { x, y }: { x: number; y: number }, radius: number): void {
+  function createRequests(key: LabelKey, { x, y }: ScreenPoint, radius: number): LabelRequest[] {
     const size = frame.getSize(key);
-    if (size) requests.push({ key, x, y, radius, width: size.width, height: size.height });
+    return size ? [{ key, x, y, radius, width: size.width, height: size.height }] : [];
   }
 
   const point = createScreenPoint();
-  for (const [key, [x, y, z]] of listLandmarks(scene.room))
-    addRequest(key, projection.project(x, y, z, point), 0);
   projection.project(0, 0, 0, point);
-  const obstacles = [createSquare(point.x, point.y, HEAD_RADIUS_UNITS * projection.pixelsPerUnit * 1.2)];
-  for (const dot of rankDots(scene, marks, previousLayout)) {
-    addRequest(dot.index, dot.screen, dot.radiusPixels + (dot.index === marks.selectedIndex ? 5 : 0));
-    obstacles.push(createSquare(dot.screen.x, dot.screen.y, dot.radiusPixels));
-  }
-  return layOutLabels(requests, obstacles, frame.bounds, previousLayout);
+  const headBox = createSquare(point.x, point.y, HEAD_RADIUS_UNITS * projection.pixelsPerUnit * 1.2);
+  // Landmarks do not yield to dots, or they would blink whenever one passes.
+  const landmarkRequests = listLandmarks(scene.room, projection).flatMap(([key, [x, y, z]]) =>
+    createRequests(key, projection.project(x, y, z, point), 0),
+  );
+  const landmarkLayout = layOutLabels(landmarkRequests, [headBox], frame.landmarkBounds, previousLayout);
+
+  const dots = rankDots(scene, marks, previousLayout);
+  const sourceRequests = dots.flatMap(({ index, screen, radiusPixels }) =>
+    createRequests(index, screen, radiusPixels + (index === marks.selectedIndex ? SELECTION_RING_PIXELS : 0)),
+  );
+  const dotBoxes = dots.map(({ screen, radiusPixels }) => createSquare(screen.x, screen.y, radiusPixels));
+  const obstacles = [headBox, ...landmarkLayout.values(), ...dotBoxes];
+  return new Map([
+    ...landmarkLayout,
+    ...layOutLabels(sourceRequests, obstacles, frame.bounds, previousLayout),
+  ]);
 }

@@ -137,5 +137,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: ROOM_COLORS.card,
   },
-  sideList: { maxWidth: 380 },
+  sideList: { flex: 2.4, maxWidth: 380 },
 });

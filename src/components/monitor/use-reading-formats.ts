@@ -9,6 +9,8 @@ interface ReadingFormats {
   formatLevel(levelDb: number | null): string;
 }
 
+const MINUS_INFINITY = '\u2212\u221E';
+
 type AngleKey = `monitor.degrees${'Left' | 'Right' | 'Up' | 'Down'}`;
 
 /** Names the side of an angle in words, because tools disagree on the sign of azimuth. */
@@ -27,6 +29,7 @@ export function useReadingFormats(): ReadingFormats {
     formatAzimuth: (degrees) => formatAngle(degrees, 'monitor.degreesLeft', 'monitor.degreesRight'),
     formatElevation: (degrees) => formatAngle(degrees, 'monitor.degreesUp', 'monitor.degreesDown'),
     formatDistance: (meters) => t('monitor.meters', { value: formatNumber(meters, { fractionDigits: 1 }) }),
-    formatLevel: (levelDb) => t('monitor.decibels', { value: formatNumber(levelDb) }),
+    formatLevel: (levelDb) =>
+      t('monitor.decibels', { value: levelDb === null ? MINUS_INFINITY : formatNumber(levelDb) }),
   };
 }

@@ -22,6 +22,7 @@ export interface RoomGeometry {
 }
 
 const MARGIN = 6;
+const WIDE_ASPECT_RATIO = 1.4;
 
 function recordPicture(draw: (canvas: MonitorCanvas) => void): SkPicture {
   const recorder = Skia.PictureRecorder();
@@ -39,9 +40,11 @@ function createViewport(geometry: RoomGeometry, registry: LabelRegistry, isMotio
     width: width - 2 * MARGIN,
     height: height - 2 * MARGIN - (topInset + bottomInset) * insetFraction,
   });
+  // In a wide box the room fits between the controls, which are in the corners.
+  const roomBox = createBox(width > WIDE_ASPECT_RATIO * height ? 0 : 0.6);
   return {
-    roomBox: createBox(0.6),
-    labels: { bounds: createBox(1), getSize: registry.getSize },
+    roomBox,
+    labels: { bounds: createBox(1), landmarkBounds: roomBox, getSize: registry.getSize },
     isMotionReduced,
   };
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { LeftToRightView } from '@/components/ui/layout-direction';
 import { Text } from '@/components/ui/text';
 import { useAnimationFrames } from '@/components/ui/use-animation-frames';
 import { useFormatters } from '@/i18n/use-formatters';
@@ -13,9 +14,11 @@ function ElapsedTime({ durationMs }: { durationMs: number }): ReactElement {
   const [seconds, setSeconds] = useState(0);
   useAnimationFrames(() => setSeconds(Math.floor(playback.getPositionMs() / 1000)));
   return (
-    <Text variant="meta" color="onSurfaceVariant" isTabular maxFontSizeMultiplier={1.3}>
-      {`${formatDuration(seconds * 1000)} / ${formatDuration(durationMs)}`}
-    </Text>
+    <LeftToRightView>
+      <Text variant="meta" color="onSurfaceVariant" isTabular maxFontSizeMultiplier={1.3}>
+        {`${formatDuration(seconds * 1000)} / ${formatDuration(durationMs)}`}
+      </Text>
+    </LeftToRightView>
   );
 }
 

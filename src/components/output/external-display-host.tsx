@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { ExternalMonitor } from '@/components/monitor/external-monitor';
 import { ExternalPicture } from '@/components/video/external-picture';
+import { useKeepAwake } from '@/components/video/use-video-screen-mode';
 import { useRuntime } from '@/runtime/runtime-context';
 import { DarkScheme } from '@/theme/theme-provider';
 
@@ -11,6 +12,8 @@ export function ExternalDisplayHost(): ReactElement | null {
   const { presentation, services } = useRuntime();
   const { display, content } = useStore(presentation.store);
   const { Surface } = services.externalDisplay;
+  // A locked phone stops drawing to the display.
+  useKeepAwake(display !== null);
   if (!display) return null;
   return (
     <Surface display={display}>

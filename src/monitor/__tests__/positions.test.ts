@@ -1,8 +1,8 @@
 import { createKeyframe, createMonitorFixture } from '../../../test/create-monitor-fixture';
 import { readSource } from '../source-reading';
 
-/** In the top view of the 400 px viewport, the room and its margin span 2.12 units, and 2 m is 0.92 units. */
-const PIXELS_PER_METER = (400 / 2.12) * (0.92 / 2);
+/** In the top view of the 400 px viewport, the room and its margin span 2.3 units, and 2 m is 0.92 units. */
+const PIXELS_PER_METER = (400 / 2.3) * (0.92 / 2);
 
 /** From 2 m in front to 2 m on the left, in 3 s. */
 function createQuarterTurn(curve) {

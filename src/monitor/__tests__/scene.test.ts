@@ -23,8 +23,8 @@ describe('the scene', () => {
   });
 
   it('finds the dot under a tap', () => {
-    // In the top view, 1 m behind the listener is 400 / 2.12 × 0.92 = 174 px below the centre.
-    expect(findSourceAt(createProjectedScene([FRONT, BACK], 'top'), 205, 370)).toBe(1);
+    // In the top view, 1 m behind the listener is 400 / 2.3 × 0.92 = 160 px below the centre.
+    expect(findSourceAt(createProjectedScene([FRONT, BACK], 'top'), 205, 356)).toBe(1);
   });
 
   it('finds nothing far from every dot', () => {

@@ -30,6 +30,9 @@ interface SourcePaints {
 
 /** A longer step between trail points is the jump of a `hold` keyframe, not a path. */
 const MAX_TRAIL_STEP_UNITS = 0.6;
+/** Distances of the rings from the dot's edge. */
+const SOLO_RING_PIXELS = 3;
+export const SELECTION_RING_PIXELS = 5.5;
 /** In dot radii. */
 const CABINET = { rect: { x: -1, y: -1, width: 2, height: 2 }, rx: 0.45, ry: 0.45 };
 
@@ -151,10 +154,11 @@ export function createSourcePainter(graphics: Graphics, scene: Scene): SourcePai
       }
       canvas.restore();
 
-      const ringRadius = radiusPixels * (dot.kind === 'object' ? 1 : 1.25) + 3;
-      if (marks.soloedIndices.has(dot.index)) canvas.drawCircle(screen.x, screen.y, ringRadius, soloStroke);
+      const edgeRadius = radiusPixels * (dot.kind === 'object' ? 1 : 1.25);
+      if (marks.soloedIndices.has(dot.index))
+        canvas.drawCircle(screen.x, screen.y, edgeRadius + SOLO_RING_PIXELS, soloStroke);
       if (dot.index === marks.selectedIndex)
-        canvas.drawCircle(screen.x, screen.y, ringRadius + 2.5, selectionStroke);
+        canvas.drawCircle(screen.x, screen.y, edgeRadius + SELECTION_RING_PIXELS, selectionStroke);
     },
   };
 }
