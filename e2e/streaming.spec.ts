@@ -108,7 +108,7 @@ test('a failed download can be retried', async ({ page, allowedConsoleErrors }) 
   const workId = await openDownloadsWithStream(page);
   await setServerFaults(page, { dropAfterByteCount: 1_000_000 });
   await getButton(page, 'Download Slow Carousel').click();
-  await expect(page.getByText('The connection was lost.')).toBeVisible();
+  await expect(page.getByText('The download was interrupted.')).toBeVisible();
   await setServerFaults(page, {});
   await getButton(page, 'Try downloading Slow Carousel again').click();
   await expectDownloadState(page, workId, 'done');

@@ -176,6 +176,12 @@ export function createDownloads({
   library.subscribe((event) => {
     if (event.type === 'deleted') abortDownload(event.workId);
   });
+  // Mobile data is not spent without the user asking again.
+  network.subscribe((type) => {
+    for (const [workId, { code }] of Object.entries(store.getState().errorsByWorkId)) {
+      if (type === 'wifi' && code === 'offline') start(workId);
+    }
+  });
   recoverDownloads();
 
   return {

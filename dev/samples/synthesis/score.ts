@@ -32,6 +32,8 @@ export interface ScoreOptions {
   /** One per bar. */
   chords: readonly Chord[];
   barSeconds: number;
+  /** A linear gain for each bar, which repeats if it is shorter than the piece. */
+  dynamics?: readonly number[];
   /** Time after the last bar, in which the sound dies away. */
   tailSeconds: number;
 }
@@ -40,7 +42,7 @@ function getPitch(chord: Chord, degree: number): number {
   return chord[degree % chord.length] + 12 * Math.floor(degree / chord.length);
 }
 
-export function createScore({ chords, barSeconds, tailSeconds }: ScoreOptions): Score {
+export function createScore({ chords, barSeconds, dynamics = [1], tailSeconds }: ScoreOptions): Score {
   const durationSeconds = chords.length * barSeconds + tailSeconds;
   const createTrack = (): Float32Array => createSilence(durationSeconds);
 
@@ -54,7 +56,8 @@ export function createScore({ chords, barSeconds, tailSeconds }: ScoreOptions): 
       barPatterns[barIndex % barPatterns.length].forEach((step, stepIndex) => {
         if (step === '.') return;
         const frameIndex = Math.round((barIndex * barSeconds + stepIndex * stepSeconds) * SAMPLE_RATE);
-        const level = part.level * (stepIndex % 2 === 0 ? 1 : OFFBEAT_GAIN);
+        const level =
+          part.level * dynamics[barIndex % dynamics.length] * (stepIndex % 2 === 0 ? 1 : OFFBEAT_GAIN);
         for (const degree of step.split('+').map(Number)) {
           const pitch = getPitch(chords[barIndex], degree) + 12 * (part.octave ?? 0);
           const note = notesByPitch.get(pitch) ?? part.instrument(convertPitchToHertz(pitch), stepSeconds);

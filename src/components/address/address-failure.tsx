@@ -33,27 +33,21 @@ export function AddressFailure({ error, onFollowRedirect }: AddressFailureProps)
   const { colors } = useTheme();
   const { icon, title, message } = describeFailure(t, error);
   const isRedirect = error.code === 'foreignRedirect';
-  const color = isRedirect ? 'onSurface' : 'onErrorContainer';
+  const color = isRedirect ? 'onSurface' : 'error';
   return (
-    <View
-      style={[
-        styles.card,
-        { backgroundColor: isRedirect ? colors.surfaceContainerHigh : colors.errorContainer },
-      ]}
-    >
+    <View style={[styles.card, { backgroundColor: colors.surfaceContainerHigh }]}>
       <View role="alert" accessible aria-live="polite" style={styles.content}>
         <Icon name={icon} color={colors[color]} />
         <View style={styles.texts}>
           <Text variant="title" color={color}>
             {title}
           </Text>
-          <Text color={color}>{message}</Text>
+          <Text>{message}</Text>
         </View>
       </View>
       {isRedirect && (
         <Button
           label={t('address.followRedirect', { host: error.details.host })}
-          variant="tonal"
           onPress={() => onFollowRedirect(String(error.details.address))}
         />
       )}

@@ -55,17 +55,19 @@ export function AddressScreen(): ReactElement {
         onSubmitEditing={() => !isEmpty && open(address)}
       />
       {error && !isFieldError && <AddressFailure error={error} onFollowRedirect={followRedirect} />}
-      <View style={styles.actions}>
-        <Button
-          label={isOpening ? t('address.opening') : t('address.open')}
-          icon="play"
-          size="large"
-          isBusy={isOpening}
-          disabled={isEmpty}
-          onPress={() => open(address)}
-        />
-        {isOpening && <Button label={t('common.cancel')} variant="text" onPress={reset} />}
-      </View>
+      {error?.code !== 'foreignRedirect' && (
+        <View style={styles.actions}>
+          <Button
+            label={isOpening ? t('address.opening') : t('address.open')}
+            icon="play"
+            size="large"
+            isBusy={isOpening}
+            disabled={isEmpty}
+            onPress={() => open(address)}
+          />
+          {isOpening && <Button label={t('common.cancel')} variant="text" onPress={reset} />}
+        </View>
+      )}
       <Group>
         <Row icon="stream" title={t('address.streams')} subtitle={t('address.streamsHint')} />
         <Row icon="privacy" title={t('address.private')} subtitle={t('address.privateHint')} />

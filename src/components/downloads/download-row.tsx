@@ -7,6 +7,7 @@ import { useWork, useWorkProgress } from '@/components/library/use-work';
 import { joinFacts, useWorkLabels } from '@/components/library/use-work-labels';
 import { WorkRow } from '@/components/library/work-row';
 import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
 import { describeError } from '@/i18n/describe-error';
 import { useFormatters } from '@/i18n/use-formatters';
 import type { Work } from '@/library/work';
@@ -28,9 +29,9 @@ function useDetail(work: Work, progress: number): string {
   const { formatByteCount, formatDuration, formatPercent } = useFormatters();
   const { getFormatLabel } = useWorkLabels();
   const { downloads } = useRuntime();
-  const error = useStore(downloads.store, (state) => state.errorsByWorkId[work.id]);
   switch (work.downloadState) {
     case 'none':
+    case 'failed':
       return joinFacts(getFormatLabel(work), formatDuration(work.durationMs));
     case 'downloading':
       return progress < 1
@@ -38,10 +39,18 @@ function useDetail(work: Work, progress: number): string {
         : t('downloads.verifying');
     case 'done':
       return joinFacts(getFormatLabel(work), formatByteCount(downloads.getByteCount(work.id)));
-    case 'failed':
-      if (!error) return t('downloads.failed');
-      return error.code === 'offline' ? t('downloads.interrupted') : describeError(t, error);
   }
+}
+
+/** Below the row, where a long sentence has the full width. */
+function FailureNote({ workId }: { workId: string }): ReactElement {
+  const { t } = useTranslation();
+  const error = useStore(useRuntime().downloads.store, (state) => state.errorsByWorkId[workId]);
+  return (
+    <Text role="alert" variant="meta" color="error" style={styles.failure}>
+      {!error || error.code === 'offline' ? t('downloads.interrupted') : describeError(t, error)}
+    </Text>
+  );
 }
 
 function LoadedRow({
@@ -107,7 +116,16 @@ function LoadedRow({
 /** A streamed work, with the state of its download and the buttons for the next step. */
 export function DownloadRow({ workId, ...props }: DownloadRowProps): ReactElement | null {
   const work = useWork(workId);
-  return work && <LoadedRow work={work} {...props} />;
+  if (!work) return null;
+  return (
+    <>
+      <LoadedRow work={work} {...props} />
+      {work.downloadState === 'failed' && <FailureNote workId={workId} />}
+    </>
+  );
 }
 
-const styles = StyleSheet.create({ actions: { flexDirection: 'row', paddingEnd: SPACING.sm } });
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', paddingEnd: SPACING.sm },
+  failure: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+});

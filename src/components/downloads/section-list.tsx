@@ -16,9 +16,11 @@ interface SectionListProps {
   /** A section without works is hidden. */
   sections: readonly WorkSection[];
   header: ReactElement;
+  /** Shown below the header when every section is empty. */
+  emptyState?: ReactElement;
 }
 
-export function SectionList({ sections, header }: SectionListProps): ReactElement {
+export function SectionList({ sections, header, emptyState }: SectionListProps): ReactElement {
   const columnPadding = useColumnPadding();
   const paddingBottom = useBottomClearance();
   const items = sections.flatMap((section) =>
@@ -32,6 +34,7 @@ export function SectionList({ sections, header }: SectionListProps): ReactElemen
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom }}
       ListHeaderComponent={<View style={[columnPadding, styles.header]}>{header}</View>}
+      ListEmptyComponent={emptyState}
       renderItem={({ item: { section, workId, index } }) => (
         <View style={columnPadding}>
           {index === 0 && (

@@ -1,12 +1,15 @@
+import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeleteWorkSheet } from '@/components/library/delete-work-sheet';
 import { useRunAction } from '@/components/library/use-run-action';
+import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Group } from '@/components/ui/group';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
+import { StateMessage } from '@/components/ui/state-message';
 import type { Work } from '@/library/work';
 import { useRuntime } from '@/runtime/runtime-context';
 
@@ -19,6 +22,7 @@ import { useStorageUsage } from './use-storage-usage';
 export function StorageScreen(): ReactElement {
   const { t } = useTranslation();
   const { downloads, playback, streams } = useRuntime();
+  const router = useRouter();
   const runAction = useRunAction();
   const usage = useStorageUsage();
   const { createSection, sheets } = useDownloadRows();
@@ -62,6 +66,11 @@ export function StorageScreen(): ReactElement {
     <Screen title={t('storage.title')}>
       <SectionList
         header={header}
+        emptyState={
+          <StateMessage icon="storage" title={t('library.emptyTitle')} message={t('storage.emptyMessage')}>
+            <Button variant="tonal" label={t('library.backToHome')} onPress={() => router.dismissTo('/')} />
+          </StateMessage>
+        }
         sections={[
           createSection(t('tabs.downloads'), usage.downloads.workIds),
           {

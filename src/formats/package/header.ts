@@ -40,7 +40,7 @@ function parseManifest(bytes: Uint8Array): Manifest {
 
 export async function encodeHeader(manifest: Manifest, tables: Tables): Promise<Uint8Array> {
   const manifestBytes = new TextEncoder().encode(JSON.stringify(manifest));
-  const tableBytes = encodeTables(tables);
+  const tableBytes = await encodeTables(tables);
   const body = concatBytes([manifestBytes, tableBytes]);
   const preamble = encodePreamble({
     manifestByteCount: manifestBytes.length,

@@ -29,9 +29,18 @@ function computeTablesByteCount(segmentCount: number, keyframeCounts: readonly n
   return segmentCount * SEGMENT_ENTRY_BYTE_COUNT + keyframeCount * KEYFRAME_BYTE_COUNT;
 }
 
-export function encodeTables({ segments, sources }: Tables): Uint8Array {
-  const keyframes = sources.flatMap((source) => source.keyframes);
-  const bytes = new Uint8Array(computeTablesByteCount(segments.length, [keyframes.length]));
+function encodeKeyframe(view: DataView, offset: number, keyframe: Keyframe): void {
+  view.setFloat64(offset, keyframe.timeMs, true);
+  view.setFloat32(offset + 8, keyframe.azimuthDegrees, true);
+  view.setFloat32(offset + 12, keyframe.elevationDegrees, true);
+  view.setFloat32(offset + 16, keyframe.distanceMeters, true);
+  view.setFloat32(offset + 20, keyframe.gain, true);
+  view.setUint8(offset + 24, CURVES.indexOf(keyframe.curve));
+}
+
+export async function encodeTables({ segments, sources }: Tables): Promise<Uint8Array> {
+  const keyframeCounts = sources.map(({ keyframes }) => keyframes.length);
+  const bytes = new Uint8Array(computeTablesByteCount(segments.length, keyframeCounts));
   const view = createView(bytes);
   let offset = 0;
   for (const segment of segments) {
@@ -39,14 +48,12 @@ export function encodeTables({ segments, sources }: Tables): Uint8Array {
     view.setUint32(offset + 4, segment.crc32, true);
     offset += SEGMENT_ENTRY_BYTE_COUNT;
   }
-  for (const keyframe of keyframes) {
-    view.setFloat64(offset, keyframe.timeMs, true);
-    view.setFloat32(offset + 8, keyframe.azimuthDegrees, true);
-    view.setFloat32(offset + 12, keyframe.elevationDegrees, true);
-    view.setFloat32(offset + 16, keyframe.distanceMeters, true);
-    view.setFloat32(offset + 20, keyframe.gain, true);
-    view.setUint8(offset + 24, CURVES.indexOf(keyframe.curve));
-    offset += KEYFRAME_BYTE_COUNT;
+  const yieldIfDue = createTimeSlicer();
+  for (const { keyframes } of sources) {
+    for (let index = 0; index < keyframes.length; index++, offset += KEYFRAME_BYTE_COUNT) {
+      encodeKeyframe(view, offset, keyframes[index]);
+      if (index % KEYFRAMES_PER_SLICE === 0) await yieldIfDue();
+    }
   }
   return bytes;
 }

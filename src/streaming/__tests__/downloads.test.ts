@@ -118,6 +118,18 @@ it('retries from the bytes that it has', async () => {
   expect(app.http.requests.at(-1).headers.Range).toBe(`bytes=${resumeOffset}-${noise.bytes.length - 1}`);
 });
 
+it.each([
+  ['wifi', 'done'],
+  ['mobile', 'failed'],
+])('after a failure for lack of a network and a change to %s, is %s', async (type, expectedState) => {
+  const { id } = await app.streams.addAddress(noise.address);
+  app.network.setType('none');
+  app.downloads.start(id);
+  await app.waitForDownload(id);
+  app.network.setType(type);
+  expect((await app.waitForDownload(id)).downloadState).toBe(expectedState);
+});
+
 it('leaves a stream and no file when it is cancelled', async () => {
   const id = await startDownload(noise, { throttleKbps: 800 });
   await waitUntil(() => app.library.getWork(id).downloadProgress > 0);
