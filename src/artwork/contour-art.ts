@@ -30,7 +30,7 @@ const PALETTES: ContourHues[] = [
   { glow: 312, base: 340, shadow: 290 },
   { glow: 35, base: 12, shadow: -30 },
   { glow: 232, base: 272, shadow: 325 },
-  { glow: 166, base: 194, shadow: 245 },
+  { glow: 170, base: 204, shadow: 255 },
   { glow: 18, base: -12, shadow: -70 },
   { glow: 322, base: 272, shadow: 228 },
   { glow: 204, base: 244, shadow: 296 },

@@ -22,7 +22,7 @@ const JPEG_QUALITY = 92;
 const GLOW_RADIUS = 0.66;
 const LINE_WIDTH = 0.0036;
 /** Keeps the lines visible where a thumbnail is shown at a fraction of its size. */
-const MIN_LINE_WIDTH_PIXELS = 1.8;
+const MIN_LINE_WIDTH_PIXELS = 2.3;
 /** The background is painted in strips of this height, so that no step blocks the JS thread for long. */
 const STRIP_HEIGHT_PIXELS = 32;
 const SAMPLE_SIZE_PIXELS = 12;

@@ -25,7 +25,9 @@ export function EmptyHome(): ReactElement {
 
   return (
     <ScrollView contentContainerStyle={[styles.page, padding]}>
-      <Wordmark />
+      <View style={styles.titleLine}>
+        <Wordmark />
+      </View>
       <View style={layout.body}>
         <View style={layout.illustration}>
           <RoomIllustration style={styles.room} />
@@ -46,6 +48,7 @@ export function EmptyHome(): ReactElement {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: SPACING.lg },
+  titleLine: { flexDirection: 'row' },
   room: { position: 'absolute', inset: 0, borderRadius: RADII.sheet, overflow: 'hidden' },
   message: { marginTop: SPACING.sm, marginBottom: SPACING.lg },
 });

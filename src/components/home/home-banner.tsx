@@ -23,6 +23,9 @@ import { usePageGutter } from './use-page-gutter';
 const HEIGHT = { windowFraction: 0.42, minimum: 280, maximum: 380 };
 /** How far above the text the artwork starts to fade into the page. */
 const FADE_HEIGHT = 88;
+const HEADER_SCRIM_OPACITY = 0.3;
+/** Generated art is dark enough for text, but a work's own cover can be white. */
+const COVER_OPACITY = 0.4;
 
 /** The loaded work, or else the last one played, or else the newest. */
 function useBannerWork(): Work | null {
@@ -39,7 +42,14 @@ function BannerArtwork({ work }: { work: Work }): ReactElement {
   const tint = useWorkTint(work);
   return (
     <View style={[styles.artworkFrame, { backgroundColor: tint }]}>
-      <WorkArtwork work={work} size="large" style={isWide ? styles.endArtwork : styles.fullArtwork} />
+      <WorkArtwork
+        work={work}
+        size="large"
+        style={[
+          isWide ? styles.endArtwork : styles.fullArtwork,
+          work.artworkPath !== null && { opacity: COVER_OPACITY },
+        ]}
+      />
       {isWide && (
         <LinearGradient
           colors={[tint, applyOpacity(tint, 0.8), applyOpacity(tint, 0.25), applyOpacity(tint, 0)]}
@@ -59,16 +69,13 @@ function BannerContent({ work }: { work: Work }): ReactElement {
   const headerHeight = useHeaderHeight();
   const gutter = usePageGutter();
   const fade = (opacity: number): string => applyOpacity(colors.surface, opacity);
-  // Generated art is dark, but a cover can be white.
-  const hasCover = work.artworkPath !== null;
-  const headerOpacity = hasCover ? 0.66 : 0.3;
-  const textOpacity = (hasCover ? 0.78 : 0.6) - (isWide ? 0.15 : 0);
+  const textOpacity = isWide ? 0.45 : 0.6;
 
   return (
     <>
       <BannerArtwork work={work} />
       <LinearGradient
-        colors={[fade(headerOpacity), fade(0.85 * headerOpacity), fade(0)]}
+        colors={[fade(HEADER_SCRIM_OPACITY), fade(0.85 * HEADER_SCRIM_OPACITY), fade(0)]}
         locations={[0, 0.6, 1]}
         style={[styles.headerScrim, { height: headerHeight + SPACING.xxl }]}
       />

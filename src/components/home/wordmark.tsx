@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { LeftToRightView } from '@/components/ui/layout-direction';
 import { Text } from '@/components/ui/text';
 
 /** The product's name is the same in every language. */
@@ -7,11 +8,13 @@ const NAME_PARTS = ['Peri', 'phon'];
 
 export function Wordmark(): ReactElement {
   return (
-    <Text role="heading" variant="display" maxFontSizeMultiplier={1}>
-      {NAME_PARTS[0]}
-      <Text variant="display" color="primary" maxFontSizeMultiplier={1}>
-        {NAME_PARTS[1]}
+    <LeftToRightView>
+      <Text role="heading" variant="display" maxFontSizeMultiplier={1}>
+        {NAME_PARTS[0]}
+        <Text variant="display" color="primary" maxFontSizeMultiplier={1}>
+          {NAME_PARTS[1]}
+        </Text>
       </Text>
-    </Text>
+    </LeftToRightView>
   );
 }

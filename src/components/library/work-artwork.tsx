@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { getContourColor, type ArtworkOwner, type ArtworkSize } from '@/artwork/artwork';
 import { useRuntime } from '@/runtime/runtime-context';
+import { useTheme } from '@/theme/theme-provider';
 
 const FADE_DURATION_MS = 150;
 
@@ -42,11 +43,14 @@ interface WorkArtworkProps {
 /** The work's own artwork, or its generated contour art. */
 export function WorkArtwork({ work, size = 'thumbnail', style, children }: WorkArtworkProps): ReactElement {
   const { fileSystem } = useRuntime().services;
+  const { colors } = useTheme();
   const uri = useArtworkUri(work, size);
+  const backgroundColor =
+    work.artworkPath === null ? getContourColor(work.id) : colors.surfaceContainerHighest;
   return (
     <View
       testID={uri === null ? 'pending-artwork' : undefined}
-      style={[styles.frame, { backgroundColor: getContourColor(work.id) }, style]}
+      style={[styles.frame, { backgroundColor }, style]}
     >
       {uri !== null && (
         <Image

@@ -78,9 +78,9 @@ describe.each(VERSIONS)('what version %s wrote', (releasedVersion) => {
     ['Test Tone', 'pcm'],
     ['Aurora', 'segments'],
     ['Slow Carousel', 'segments'],
-  ])('keeps the audio program of %s', (title, encodingType) => {
+  ])('keeps the audio program of %s', async (title, encodingType) => {
     const work = findWork(title);
-    const program = loadAudioProgram(app.database, work.id);
+    const program = await loadAudioProgram(app.database, work.id);
     expect(program.encoding.type).toBe(encodingType);
     expect(getDurationMs(program)).toBeCloseTo(work.durationMs, 0);
     expect(
