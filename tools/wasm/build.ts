@@ -24,6 +24,14 @@ const LINK_FLAGS = [
   '-fno-exceptions',
   '-Wl,--stack-first,-z,stack-size=1048576,--strip-debug',
 ];
+const COMPILER_VERSION = devDependencies['@yowasp/clang'];
+/** Parsing these takes four fifths of a file's compile time, so they are precompiled. */
+const STANDARD_INCLUDES =
+  'algorithm array atomic cmath cstring deque map memory numeric optional span string variant vector'
+    .split(' ')
+    .map((name) => `#include <${name}>\n`)
+    .join('');
+const PRECOMPILED_HEADER_NAME = `${computeHash([COMPILER_VERSION, ...COMPILE_FLAGS, STANDARD_INCLUDES])}.pch`;
 const OBJECT_DIRECTORY = path.join(BUILD_DIRECTORY, 'objects');
 const STAMP_PATH = path.join(BUILD_DIRECTORY, 'engine.hash');
 
@@ -47,14 +55,15 @@ async function runCompiler(
   args: string[],
   files: Iterable<[string, string | Uint8Array]>,
 ): Promise<Uint8Array> {
-  const { commands } = await import('@yowasp/clang');
-  const options = { decodeASCII: false, fetchProgress: () => {} };
+  const { commands, runLLVM } = await import('@yowasp/clang');
+  // Without arguments this only loads the compiler, which would otherwise report that on standard output.
+  await runLLVM(undefined, {}, { fetchProgress: () => {} });
+  const options = {
+    decodeASCII: false,
+    stderr: (bytes: Uint8Array | null) => void process.stderr.write(bytes ?? ''),
+  };
   const tree = await commands['clang++']([...args, '-o', 'output'], createTree(files), options);
   return tree?.output as Uint8Array;
-}
-
-function listUnits(): TranslationUnit[] {
-  return listTranslationUnits(COMPILE_FLAGS, devDependencies['@yowasp/clang']);
 }
 
 function computeStamp(units: TranslationUnit[]): string {
@@ -68,26 +77,44 @@ function isUpToDate(units: TranslationUnit[]): boolean {
   );
 }
 
+async function readOrBuild(name: string, build: () => Promise<Uint8Array>): Promise<Uint8Array> {
+  const cachePath = path.join(OBJECT_DIRECTORY, name);
+  if (!fs.existsSync(cachePath)) writeAtomically(cachePath, await build());
+  return fs.readFileSync(cachePath);
+}
+
+async function compileUnit(unit: TranslationUnit): Promise<Uint8Array> {
+  const header: [string, string] = ['standard.hpp', STANDARD_INCLUDES];
+  const precompiledHeader = await readOrBuild(PRECOMPILED_HEADER_NAME, () =>
+    runCompiler([...COMPILE_FLAGS, '-fpch-instantiate-templates', '-x', 'c++-header', header[0]], [header]),
+  );
+  // The compiler's file system is new on each run, so its time stamps would never match.
+  const headerFlags = ['-include-pch', 'standard.pch', '-Xclang', '-fno-validate-pch'];
+  return runCompiler(
+    [...headerFlags, ...unit.args],
+    [...unit.files, header, ['standard.pch', precompiledHeader]],
+  );
+}
+
 async function buildEngine(): Promise<void> {
-  const units = listUnits();
+  const units = listTranslationUnits(COMPILE_FLAGS, COMPILER_VERSION);
   if (isUpToDate(units)) return;
 
   const objects = new Map<string, Uint8Array>();
   for (const [index, unit] of units.entries()) {
     const objectName = `${unit.hash}.o`;
-    const objectPath = path.join(OBJECT_DIRECTORY, objectName);
-    if (!fs.existsSync(objectPath)) {
+    const object = await readOrBuild(objectName, () => {
       // Standard output belongs to the command that follows the build.
       console.error(`Compiling the engine (${index + 1}/${units.length}): ${unit.args.at(-1)}`);
-      writeAtomically(objectPath, await runCompiler(unit.args, unit.files));
-    }
-    objects.set(objectName, fs.readFileSync(objectPath));
+      return compileUnit(unit);
+    });
+    objects.set(objectName, object);
   }
   writeAtomically(WASM_PATH, await runCompiler([...LINK_FLAGS, ...objects.keys()], objects));
   writeAtomically(STAMP_PATH, computeStamp(units));
 
   for (const name of fs.readdirSync(OBJECT_DIRECTORY)) {
-    if (!objects.has(name)) fs.rmSync(path.join(OBJECT_DIRECTORY, name));
+    if (!objects.has(name) && name !== PRECOMPILED_HEADER_NAME) fs.rmSync(path.join(OBJECT_DIRECTORY, name));
   }
 }
 
