@@ -142,3 +142,9 @@ test('removing all downloads keeps the streams and the imported files', async ({
   expect(await listFiles('/documents/downloads/')).toEqual([]);
   expect(await listFiles('/documents/works/')).toEqual(importedFiles);
 });
+
+test('a long press on a download opens the menu of the work', async ({ page }) => {
+  await openDownloadsWithStream(page);
+  await getButton(page, /^Slow Carousel/).click({ delay: 800 });
+  await expect(getButton(page, 'Add to playlist')).toBeVisible();
+});

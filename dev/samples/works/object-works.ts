@@ -79,6 +79,7 @@ export function composeGlassOrbit(): ObjectMix {
   const score = createScore({
     chords: [...verse, ...verse, G_MAJOR, D_MAJOR],
     barSeconds: 4,
+    dynamics: [0.55, 0.6, 0.7, 0.85, 1, 0.9, 0.45, 0.7, 1, 0.6],
     tailSeconds: 3,
   });
   // prettier-ignore
@@ -99,7 +100,12 @@ export function composeGlassOrbit(): ObjectMix {
 
 export function composeFireflies(): ObjectMix {
   const chords = transposeChords([G_MAJOR, A_MAJOR, F_SHARP_MINOR, B_MINOR, G_MAJOR, A_MAJOR, D_MAJOR], 3);
-  const score = createScore({ chords, barSeconds: 3.6, tailSeconds: 3 });
+  const score = createScore({
+    chords,
+    barSeconds: 3.6,
+    dynamics: [0.45, 0.65, 0.9, 0.6, 0.8, 1, 0.6],
+    tailSeconds: 3,
+  });
   const getRandom = createRandom(24);
   const part = {
     instrument: glass,
@@ -135,7 +141,12 @@ export function composeFireflies(): ObjectMix {
 export function composeCarousel(): ObjectMix {
   const verse = [D_MAJOR, G_MAJOR, E_MINOR, A_MAJOR];
   const chords = transposeChords([...verse, B_MINOR, ...verse.slice(1), ...verse, ...verse, D_MAJOR], -2);
-  const score = createScore({ chords, barSeconds: 2.1, tailSeconds: 3 });
+  const score = createScore({
+    chords,
+    barSeconds: 2.1,
+    dynamics: [0.55, 0.7, 0.85, 0.65, 0.6, 0.8, 1, 0.8],
+    tailSeconds: 3,
+  });
   // prettier-ignore
   const objects = [
     createObject(score, 'Music box', { instrument: bell, pattern: '5 . 7 8 7 . | 6 . 5 3 . 5', octave: 2, level: 0.24 }, [0, 30, 1.3], [1080, 30, 1.3]),
@@ -153,7 +164,12 @@ export function composeCarousel(): ObjectMix {
 
 export function composeAurora(): ObjectMix {
   const chords = transposeChords([B_MINOR, G_MAJOR, D_MAJOR, F_SHARP_MINOR, G_MAJOR, A_MAJOR, D_MAJOR], 2);
-  const score = createScore({ chords, barSeconds: 4, tailSeconds: 4 });
+  const score = createScore({
+    chords,
+    barSeconds: 4,
+    dynamics: [0.45, 0.7, 1, 0.55, 0.8, 1, 0.6],
+    tailSeconds: 4,
+  });
   const parts: Record<keyof typeof AURORA_PATHS, Part[]> = {
     Curtain: [{ instrument: choir, pattern: '3+5+7', octave: 1, level: 0.09 }],
     Glow: [{ instrument: pad, pattern: '0+3', level: 0.2 }],
