@@ -54,6 +54,9 @@ export async function readTags(reader: ByteReader, signal?: AbortSignal): Promis
     const isTooLarge =
       reader.byteCount > MAX_TAG_BYTE_COUNT && /allocation limit/.test(toAppError(error).message);
     if (isTooLarge) throw createArtworkError(error);
+    // These come from the runtime or the bundle, not from the file, and would affect every file.
+    if (error instanceof TypeError || error instanceof ReferenceError)
+      console.warn('reading tags failed', error);
     return NO_TAGS;
   }
   const artwork = getCover(metadata)?.data ?? null;
