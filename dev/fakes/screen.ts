@@ -8,9 +8,14 @@ export interface FakeScreen extends Screen {
 
 export function createFakeScreen(): FakeScreen {
   const store = createStore(() => ({ isKeptAwake: false, isLandscapeLocked: false }));
+  const keepAwakeTags = new Set<string>();
   return {
     store,
-    setKeepAwake: async (isKeptAwake) => store.setState({ isKeptAwake }),
+    async setKeepAwake(tag, isKeptAwake) {
+      if (isKeptAwake) keepAwakeTags.add(tag);
+      else keepAwakeTags.delete(tag);
+      store.setState({ isKeptAwake: keepAwakeTags.size > 0 });
+    },
     setLandscapeLocked: async (isLandscapeLocked) => store.setState({ isLandscapeLocked }),
     isScreenReaderEnabled: async () => false,
   };

@@ -4,12 +4,10 @@ import { AccessibilityInfo } from 'react-native';
 
 import type { Screen } from '@/services/screen';
 
-const KEEP_AWAKE_TAG = 'video-mode';
-
 export function createNativeScreen(): Screen {
   return {
-    setKeepAwake: (isKeptAwake) =>
-      isKeptAwake ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
+    setKeepAwake: (tag, isKeptAwake) =>
+      isKeptAwake ? activateKeepAwakeAsync(tag) : deactivateKeepAwake(tag),
     setLandscapeLocked: (isLocked) => (isLocked ? lockAsync(OrientationLock.LANDSCAPE) : unlockAsync()),
     isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   };

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 
 import { useRuntime } from '@/runtime/runtime-context';
 
@@ -10,11 +10,12 @@ export interface LandscapeLock {
 /** Keeps the display on while `isActive`. */
 export function useKeepAwake(isActive: boolean): void {
   const { services, notices } = useRuntime();
+  const tag = useId();
   useEffect(() => {
     if (!isActive) return;
-    services.screen.setKeepAwake(true).catch(notices.showError);
-    return () => void services.screen.setKeepAwake(false).catch(notices.showError);
-  }, [services, notices, isActive]);
+    services.screen.setKeepAwake(tag, true).catch(notices.showError);
+    return () => void services.screen.setKeepAwake(tag, false).catch(notices.showError);
+  }, [services, notices, tag, isActive]);
 }
 
 /** Lets the user force landscape until the calling screen closes. */
