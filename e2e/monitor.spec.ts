@@ -105,6 +105,22 @@ test('a double tap resets an orbit', async ({ page }) => {
   await expect.poll(() => getCamera(page)).toEqual(defaultCamera);
 });
 
+test('a pinch zooms', async ({ page }) => {
+  await getRoom(page).hover();
+  const { x, y, width, height } = await getRoom(page).boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const placeFingers = (type, spread) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [-1, 1].map((side, id) => ({ id, x: x + width / 2 + side * spread, y: y + height / 2 })),
+    });
+
+  await placeFingers('touchStart', 30);
+  for (const spread of [45, 60, 80, 100, 120, 140]) await placeFingers('touchMove', spread);
+
+  await expect.poll(async () => (await getCamera(page)).zoom).toBeGreaterThan(1.5);
+});
+
 test('a tap on a speaker shows its name and position', async ({ page }) => {
   await playWork(page, 'Night Train', { tab: 'monitor' });
   await page.getByRole('switch', { name: 'Top' }).click();

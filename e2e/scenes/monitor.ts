@@ -37,6 +37,7 @@ export const scenes: Scene[] = [
   { name: 'monitor-many-objects', arrange: (page) => openMonitor(page, 'Fireflies', 8000) },
   { name: 'monitor-empty', library: 'empty', arrange: (page) => navigate(page, '/monitor') },
   createScene('monitor-top', (page) => page.getByRole('switch', { name: 'Top' }).click()),
+  createScene('monitor-side', (page) => page.getByRole('switch', { name: 'Side' }).click()),
   createScene('monitor-head', async (page) => {
     await page.getByRole('tab', { name: 'Head' }).click();
     await startTracking(page);

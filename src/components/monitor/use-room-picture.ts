@@ -42,9 +42,11 @@ function createViewport(geometry: RoomGeometry, registry: LabelRegistry, isMotio
   });
   // In a wide box the room fits between the controls, which are in the corners.
   const roomBox = createBox(width > WIDE_ASPECT_RATIO * height ? 0 : 0.6);
+  // The front's label may reach into the gap between the top controls.
+  const landmarkBounds = { ...roomBox, y: 0, height: height - MARGIN - bottomInset };
   return {
     roomBox,
-    labels: { bounds: createBox(1), landmarkBounds: roomBox, getSize: registry.getSize },
+    labels: { bounds: createBox(1), landmarkBounds, getSize: registry.getSize },
     isMotionReduced,
   };
 }

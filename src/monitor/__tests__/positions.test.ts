@@ -30,6 +30,17 @@ describe('the position of a dot', () => {
     expect(Math.hypot(screen.x - expectedX, screen.y - expectedY)).toBeLessThan(1.5);
   });
 
+  it('follows a seek while paused', async () => {
+    const { engine, monitor, spatialRenderer } = await createMonitorFixture([createQuarterTurn('orbit')]);
+    spatialRenderer.pause();
+    engine.renderMs(100);
+
+    spatialRenderer.seek(2000);
+    engine.renderMs(100);
+
+    expect(readSource(monitor.getFrameState().snapshot.sources, 0).azimuthDegrees).toBeCloseTo(60, 0);
+  });
+
   it('lags by the output latency, in time with what is heard', async () => {
     const { engine, monitor, settings, output } = await createMonitorFixture([createQuarterTurn('orbit')]);
     settings.update({ latencyMsByOutput: { [output.store.getState().route.id]: 200 } });
