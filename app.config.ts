@@ -5,7 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { androidIntentFilters, iosFileAssociations } from './config/file-associations';
 import { version } from './package.json';
-import english from './src/i18n/sections/lead.json';
+import english from './src/i18n/locales/en.json';
 
 /** Each variant has its own identifier, so all three can be installed side by side. */
 const VARIANTS: Record<string, { name: string; identifier: string; scheme: string } | undefined> = {
