@@ -18,7 +18,7 @@ const ORBIT_LENS = { zoom: 1, perspective: 0.2, fitRadius: 1.24, headCoupling: 0
 const PLAN_LENS = { zoom: 1, perspective: 0, fitRadius: 1.15, headCoupling: 0 };
 
 export const CAMERA_PRESETS: Record<CameraPreset, Camera> = {
-  room: { ...ORBIT_LENS, azimuthDegrees: -14, elevationDegrees: 33 },
+  room: { ...ORBIT_LENS, azimuthDegrees: -14, elevationDegrees: 28 },
   top: { ...PLAN_LENS, azimuthDegrees: 0, elevationDegrees: 90 },
   side: { ...PLAN_LENS, azimuthDegrees: 90, elevationDegrees: 0 },
   // Over the shoulder rather than through the eyes, which would hide every source behind the listener.
