@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { openApp } from './support/app';
+import { scaleText } from './support/scale-text';
 import type { Scene } from './support/scene';
 import { test } from './support/test';
 
@@ -25,6 +26,15 @@ const VARIANTS = [
     insets: LANDSCAPE_INSETS,
   },
   { name: 'tablet', width: 1024, height: 768, colorMode: 'light', language: 'en', insets: SMALL_INSETS },
+  // Last, because the enlarged text stays.
+  {
+    name: 'large-text',
+    width: 390,
+    height: 844,
+    colorMode: 'light',
+    language: 'en',
+    insets: PORTRAIT_INSETS,
+  },
 ] as const;
 
 /** Lets springs come to rest and images decode. */
@@ -43,6 +53,10 @@ async function captureVariants(page: Page, sceneName: string): Promise<void> {
       language,
     });
     await page.waitForTimeout(SETTLE_MS);
+    if (name === 'large-text') {
+      await scaleText(page, 2);
+      await page.waitForTimeout(SETTLE_MS);
+    }
     await page.screenshot({
       path: `screenshots/${sceneName}.${name}.png`,
       style: '#simulation { display: none }',
