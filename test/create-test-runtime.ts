@@ -1,4 +1,6 @@
 import type { Database } from '@/db/database';
+import { attachOutput } from '@/engine/output-renderer';
+import { shareOutput } from '@/engine/shared-output';
 import { encodeInfoChunk, encodeWav } from '@/formats/wav/write-wav';
 import { createRuntime } from '@/runtime/runtime';
 import { writeFile } from '@/services/file-system';
@@ -45,6 +47,7 @@ export async function createTestRuntime({ serverOrigin, ...options }: TestRuntim
   };
   const { fileSystem } = storage;
   const engine = createOfflineEngine(fileSystem.readInto);
+  const audioOutput = { resume: async () => {}, suspend: async () => {} };
   const services = {
     ...createFakeServices(fileSystem, { serverOrigin }),
     ...createFakeImportServices(fileSystem),
@@ -56,7 +59,10 @@ export async function createTestRuntime({ serverOrigin, ...options }: TestRuntim
     loudnessAnalyzer: engine.loudnessAnalyzer,
     openDatabase: async () => storage.database,
     sharing: { shareFile: async () => {} },
-    spatialRenderer: engine.spatialRenderer,
+    spatialRenderer: attachOutput(engine.spatialRenderer, {
+      holdOutput: shareOutput(audioOutput),
+      setIdleListener: () => {},
+    }),
     videoPlayer: createSimulatedVideoPlayer(),
   };
   const runtime = await createRuntime(services);
@@ -76,6 +82,7 @@ export async function createTestRuntime({ serverOrigin, ...options }: TestRuntim
     services,
     storage,
     engine,
+    audioOutput,
     importBytes,
     importWav(
       title: string,

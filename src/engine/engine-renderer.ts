@@ -6,6 +6,7 @@ import {
   type RenderSnapshot,
   type SpatialRenderer,
 } from '@/services/spatial-renderer';
+import { createEmitter } from '@/services/subscription';
 
 import type { EngineItem, PlayerBinding } from './engine-binding';
 import { createEngineError } from './engine-status';
@@ -20,7 +21,11 @@ function serializeItem({ id, input, gain, isUnprocessed }: RenderItem): EngineIt
   return { id, input: serializeInput(input), loudnessGainDb, headroomTrimDb, isUnprocessed };
 }
 
-function createEvent(type: RendererEvent['type'], itemId: number, value: number): RendererEvent {
+function createEvent(
+  type: Exclude<RendererEvent['type'], 'outputError'>,
+  itemId: number,
+  value: number,
+): RendererEvent {
   switch (type) {
     case 'advanced':
     case 'ended':
@@ -39,7 +44,7 @@ function countSourceValues(input: AudioInput | undefined): number {
 }
 
 export function createEngineRenderer(binding: PlayerBinding): SpatialRenderer {
-  const listeners = new Set<(event: RendererEvent) => void>();
+  const events = createEmitter<RendererEvent>();
   /** The current and the next item, by id. */
   const inputs = new Map<number, AudioInput>();
 
@@ -59,8 +64,7 @@ export function createEngineRenderer(binding: PlayerBinding): SpatialRenderer {
       const bytes = inputs.get(itemId)?.bytes;
       if (!bytes) continue;
       if (type !== 'chunkRequested') {
-        const event = createEvent(type, itemId, value);
-        listeners.forEach((listener) => listener(event));
+        events.emit(createEvent(type, itemId, value));
       } else if (bytes.type === 'chunks') {
         bytes.onChunkRequested(value);
       }
@@ -116,9 +120,6 @@ export function createEngineRenderer(binding: PlayerBinding): SpatialRenderer {
       const [byteCount, underrunCount] = binding.getStats();
       return { byteCount, underrunCount };
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: events.subscribe,
   };
 }

@@ -1,5 +1,6 @@
 import { toAppError } from '@/errors/app-error';
 import type { RendererEvent, SpatialRenderer } from '@/services/spatial-renderer';
+import { createEmitter } from '@/services/subscription';
 
 import type { OutputHold } from './shared-output';
 
@@ -9,15 +10,11 @@ export interface OutputDependencies {
   setIdleListener(listener: () => void): void;
 }
 
-/** Runs the audio output while `renderer` plays, and reports an output that cannot start as an error. */
+/** Runs the audio output while `renderer` plays, and reports an output that cannot start. */
 export function attachOutput(renderer: SpatialRenderer, dependencies: OutputDependencies): SpatialRenderer {
-  const listeners = new Set<(event: RendererEvent) => void>();
+  const { emit, subscribe } = createEmitter<RendererEvent>();
   let hold: OutputHold | undefined;
   let isPlaying = false;
-
-  function emit(event: RendererEvent): void {
-    listeners.forEach((listener) => listener(event));
-  }
 
   renderer.subscribe(emit);
   dependencies.setIdleListener(() => {
@@ -34,16 +31,13 @@ export function attachOutput(renderer: SpatialRenderer, dependencies: OutputDepe
       hold = dependencies.holdOutput();
       previousHold?.release();
       hold.started.catch((error: unknown) => {
-        emit({ type: 'error', itemId: renderer.getClock().itemId, error: toAppError(error) });
+        emit({ type: 'outputError', itemId: renderer.getClock().itemId, error: toAppError(error) });
       });
     },
     pause() {
       isPlaying = false;
       renderer.pause();
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

@@ -32,7 +32,7 @@ export interface PlaybackDependencies extends QueuePlayerDependencies {
 
 /** Resolves once the last queue is restored, paused. */
 export async function createPlayback(dependencies: PlaybackDependencies): Promise<Playback> {
-  const { library } = dependencies;
+  const { services, library, notices } = dependencies;
   const player = createQueuePlayer(dependencies);
   const { store } = player;
   const seeks = createEmitter<number>();
@@ -47,6 +47,11 @@ export async function createPlayback(dependencies: PlaybackDependencies): Promis
     player.startEntry({ ...store.getState().queue, currentId }, { startMs: 0, isPlaying });
   }
 
+  services.spatialRenderer.subscribe((event) => {
+    if (event.type !== 'outputError') return;
+    player.pause();
+    notices.showError(event.error);
+  });
   followLibrary(player, library);
   followSettings(player, dependencies);
   await restoreQueue(player, dependencies);

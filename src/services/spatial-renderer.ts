@@ -75,7 +75,10 @@ export type RendererEvent =
   | { type: 'buffering'; itemId: number; isBuffering: boolean }
   /** Sent once per second of rendered audio. It arrives in the background too, where JS timers stop. */
   | { type: 'progress'; itemId: number; positionMs: number }
-  | { type: 'error'; itemId: number; error: AppError };
+  /** The item cannot be decoded. */
+  | { type: 'error'; itemId: number; error: AppError }
+  /** The audio output did not start, as during a phone call. The item is intact. */
+  | { type: 'outputError'; itemId: number; error: AppError };
 
 export interface SpatialRenderer {
   /** Replaces the current and the next item, without a click. Keeps the play or pause state. */

@@ -65,6 +65,6 @@ describe('the audio output', () => {
     renderer.subscribe(listener);
     output.canStart = false;
     await run(renderer.play);
-    expect(listener).toHaveBeenCalledWith(expect.objectContaining({ type: 'error' }));
+    expect(listener).toHaveBeenCalledWith(expect.objectContaining({ type: 'outputError' }));
   });
 });

@@ -1,3 +1,5 @@
+import { AppError } from '@/errors/app-error';
+
 import { createToneLibrary, listAudibleTitles, restartApp } from './playback-fixture';
 
 async function startPlayback() {
@@ -62,4 +64,16 @@ it('pauses when the headphones are unplugged', async () => {
   const { app } = await startPlayback();
   app.services.audioRoute.unplug();
   expect(await listAudibleTitles(app)).toEqual([]);
+});
+
+it('pauses on the same work if the output cannot start during a call', async () => {
+  const { app, playback, session } = await startPlayback();
+  session.emit({ type: 'interruptionBegan' });
+  const error = new AppError('unexpected', 'the audio session is in use');
+  app.audioOutput.resume = () => Promise.reject(error);
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  playback.play();
+  await app.renderOutput(200);
+  expect(playback.store.getState()).toMatchObject({ work: { title: 'A' }, isPlaying: false, error: null });
+  expect(app.notices.store.getState().notice).toEqual({ error });
 });
