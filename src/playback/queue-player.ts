@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { AppError } from '@/errors/app-error';
+import type { AppError, ErrorCode } from '@/errors/app-error';
 import type { Library } from '@/library/library';
 import type { Work } from '@/library/work';
 import type { Measurements } from '@/loudness/measurements';
@@ -22,6 +22,8 @@ import { createTransport, UNLOADED_STATE, type Transport, type TransportDependen
 
 /** The next work opens this long before the end, so that two streams rarely share the link. */
 const PREPARE_AHEAD_MS = 15_000;
+/** These recur at the same position, so a work that resumed there could never play again. */
+const DAMAGE_CODES: readonly ErrorCode[] = ['corruptFile', 'truncatedFile'];
 
 export interface QueuePlayerDependencies extends TransportDependencies {
   library: Pick<Library, 'getWork' | 'updateWork'>;
@@ -123,6 +125,9 @@ export function createQueuePlayer(dependencies: QueuePlayerDependencies): QueueP
 
   function handleError(error: AppError): void {
     const { queue, repeatMode, work, isPlaying } = store.getState();
+    const resumePositionMs = DAMAGE_CODES.includes(error.code) ? 0 : transport.getPositionMs();
+    transport.unload(resumePositionMs);
+    history?.recordPosition(resumePositionMs);
     const next = getAdjacentEntry(queue, 1, repeatMode);
     if (work && next && isPlaying && ++consecutiveFailureCount < queue.entries.length) {
       failures.emit({ work, error });
@@ -130,7 +135,6 @@ export function createQueuePlayer(dependencies: QueuePlayerDependencies): QueueP
       return;
     }
     consecutiveFailureCount = 0;
-    transport.unload(transport.getPositionMs());
     store.setState({ ...UNLOADED_STATE, isPlaying: false, error });
   }
 

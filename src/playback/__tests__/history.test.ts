@@ -1,4 +1,10 @@
-import { createToneLibrary, getCurrentTitle, listAudibleTitles, restartApp } from './playback-fixture';
+import {
+  createToneLibrary,
+  getCurrentTitle,
+  listAudibleTitles,
+  restartApp,
+  truncateWorkFileToHalf,
+} from './playback-fixture';
 
 const DURATION_MS = 10_000;
 
@@ -32,6 +38,16 @@ it('starts a finished work from its beginning', async () => {
   playback.seek(5000);
   await app.renderOutput(5500);
   expect(app.library.getWork(workIds[0])?.resumePositionMs).toBe(0);
+});
+
+it('starts a damaged work from its beginning, not at the damage', async () => {
+  const { app, playback, workIds } = await createToneLibrary(DURATION_MS);
+  truncateWorkFileToHalf(app, workIds[0]);
+  playback.playWorks(workIds, 0);
+  await app.renderOutput(5500);
+  expect(getCurrentTitle(app)).toBe('B');
+  playback.playWorks(workIds, 0);
+  expect(await listAudibleTitles(app)).toEqual(['A']);
 });
 
 describe('after a restart', () => {

@@ -1,3 +1,5 @@
+import { getDocumentUri } from '@/library/work-storage';
+
 import { createTestRuntime, flushPromises, type TestRuntime } from '../../../test/create-test-runtime';
 
 export function createSine(durationMs: number, { frequencyHz = 1000, sampleRate = 48000, peak = 0.1 } = {}) {
@@ -17,7 +19,7 @@ export function measureAmplitude(samples: Float32Array, frequencyHz: number): nu
   return (2 * Math.hypot(real, imaginary)) / samples.length;
 }
 
-export const TONE_FREQUENCIES_HZ = { A: 500, B: 1000, C: 2000 };
+const TONE_FREQUENCIES_HZ = { A: 500, B: 1000, C: 2000 };
 
 /** A library of three stereo tones titled A, B and C, with the loudness target off. */
 export async function createToneLibrary(durationMs = 2000) {
@@ -45,8 +47,18 @@ export async function listAudibleTitles(app: TestRuntime): Promise<string[]> {
     .map(([title]) => title);
 }
 
-export function removeWorkFile({ library, services: { fileSystem } }: TestRuntime, workId: string): void {
-  fileSystem.remove(`${fileSystem.documentDirectoryUri}/${library.getWork(workId)?.localPath}`);
+function getWorkFileUri({ library, services }: TestRuntime, workId: string): string {
+  return getDocumentUri(services.fileSystem, library.getWork(workId)!.localPath!);
+}
+
+export function removeWorkFile(app: TestRuntime, workId: string): void {
+  app.services.fileSystem.remove(getWorkFileUri(app, workId));
+}
+
+export function truncateWorkFileToHalf(app: TestRuntime, workId: string): void {
+  const { files } = app.services.fileSystem;
+  const uri = getWorkFileUri(app, workId);
+  files.set(uri, files.get(uri)!.slice(0, files.get(uri)!.length / 2));
 }
 
 export async function restartApp(app: TestRuntime): Promise<TestRuntime> {
