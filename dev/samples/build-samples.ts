@@ -85,16 +85,15 @@ export async function buildSamples(outputDirectory: string): Promise<void> {
   for (const [fileName, compose] of Object.entries(CHANNEL_WORKS)) {
     await writeFile(path.join(outputDirectory, fileName), encodeChannelMix(compose()));
   }
-  for (const [fileName, compose] of Object.entries(OBJECT_WORKS)) {
-    await writePackageFile(createPackageContent(compose()), path.join(outputDirectory, fileName));
-  }
-  // Only the streamed samples need a packed measurement. The app measures an imported one itself.
   const analyzer = createAnalyzer();
-  await writePackageFile(
-    createPackageContent(composeCarousel()),
-    path.join(outputDirectory, 'slow-carousel.smxd'),
-    { analyzer },
-  );
+  for (const [fileName, compose] of Object.entries({
+    ...OBJECT_WORKS,
+    'slow-carousel.smxd': composeCarousel,
+  })) {
+    await writePackageFile(createPackageContent(compose()), path.join(outputDirectory, fileName), {
+      analyzer,
+    });
+  }
   await writeAurora(outputDirectory, analyzer);
   await writeFile(path.join(outputDirectory, 'index.json'), JSON.stringify(INDEX));
   await writeFile(hashPath, sourcesHash);

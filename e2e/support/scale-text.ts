@@ -9,7 +9,7 @@ export async function scaleText(page: Page, fontScale: number): Promise<void> {
     /** The prop is not in the DOM, so it is read from the nearest components. Icons have none. */
     function getMaxScale(element: Element): number {
       let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
-      for (let depth = 0; fiber && depth < 4; depth++, fiber = fiber.return) {
+      for (; fiber; fiber = fiber.return) {
         if (fiber.memoizedProps?.maxFontSizeMultiplier) return fiber.memoizedProps.maxFontSizeMultiplier;
       }
       return 1;

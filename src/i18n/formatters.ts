@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { isolateLeftToRight } from './bidirectional-text';
 import { isRightToLeft } from './languages';
 
 export interface NumberOptions {
@@ -36,7 +37,7 @@ export function createFormatters(language: string, t: TFunction): Formatters {
 
   /** Keeps a sign on the left of its digits in right-to-left text. */
   function prependSign(sign: string, digits: string): string {
-    return sign && isRightToLeft(language) ? `\u2066${sign}${digits}\u2069` : `${sign}${digits}`;
+    return sign && isRightToLeft(language) ? isolateLeftToRight(sign + digits) : `${sign}${digits}`;
   }
 
   function formatNumber(value: number | null, options: NumberOptions = {}): string {

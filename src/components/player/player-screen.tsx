@@ -88,10 +88,10 @@ function NowPlaying({ work }: { work: Work }): ReactElement {
   const requestedTab = useLocalSearchParams().tab;
   const tab = PLAYER_TABS.find((name) => name === requestedTab) ?? 'artwork';
   const tint = useWorkTint(work);
-  const headerSwipe = useSwipeDown(goBack);
-  const artworkSwipe = useSwipeDown(goBack);
+  const { gesture: headerGesture, offset: headerOffset } = useSwipeDown(goBack);
+  const { gesture: artworkGesture, offset: artworkOffset } = useSwipeDown(goBack);
   const swipeStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: headerSwipe.offset.get() + artworkSwipe.offset.get() }],
+    transform: [{ translateY: headerOffset.get() + artworkOffset.get() }],
   }));
   const Layout = useWindowLayout().isLandscape ? LandscapeLayout : PortraitLayout;
   const showTab = (name: PlayerTab): void => router.setParams({ tab: name });
@@ -103,10 +103,8 @@ function NowPlaying({ work }: { work: Work }): ReactElement {
         <Layout
           work={work}
           tab={tab}
-          header={
-            <PlayerHeader work={work} tab={tab} onTabChange={showTab} swipeGesture={headerSwipe.gesture} />
-          }
-          visual={<PlayerVisual work={work} tab={tab} swipeGesture={artworkSwipe.gesture} />}
+          header={<PlayerHeader work={work} tab={tab} onTabChange={showTab} swipeGesture={headerGesture} />}
+          visual={<PlayerVisual work={work} tab={tab} swipeGesture={artworkGesture} />}
           onShowArtwork={() => showTab('artwork')}
         />
       </Animated.View>

@@ -27,7 +27,7 @@ export function SheetPanel({ id, isOpen, content }: SheetEntry): ReactElement {
   const insets = useSafeAreaInsets();
   const panelHeight = useSharedValue(useWindowLayout().height);
   const visibility = useSharedValue(0);
-  const swipe = useSwipeDown(onClose);
+  const { gesture: swipeGesture, offset: swipeOffset } = useSwipeDown(onClose);
   const handleBack = useEffectEvent(() => onClose());
 
   useEffect(() => {
@@ -41,7 +41,7 @@ export function SheetPanel({ id, isOpen, content }: SheetEntry): ReactElement {
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: visibility.get() }));
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - visibility.get()) * panelHeight.get() + swipe.offset.get() }],
+    transform: [{ translateY: (1 - visibility.get()) * panelHeight.get() + swipeOffset.get() }],
   }));
   const bottomPadding = { paddingBottom: insets.bottom + SPACING.lg };
 
@@ -67,7 +67,7 @@ export function SheetPanel({ id, isOpen, content }: SheetEntry): ReactElement {
           slideStyle,
         ]}
       >
-        <GestureDetector gesture={swipe.gesture}>
+        <GestureDetector gesture={swipeGesture}>
           <View style={styles.header}>
             <View style={[styles.handle, { backgroundColor: colors.outlineVariant }]} />
             {title !== undefined && (

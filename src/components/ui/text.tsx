@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { isolateText } from '@/i18n/bidirectional-text';
 import type { ColorRole } from '@/theme/color-schemes';
 import { useTheme } from '@/theme/theme-provider';
 import { TEXT_STYLES, type TextVariant } from '@/theme/tokens';
@@ -9,13 +10,8 @@ import { useDirection } from './layout-direction';
 
 const MAX_FONT_SCALE = 2;
 
-const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff]/;
-
-/** In a right-to-left layout, keeps a Latin title or a figure with its unit in its own order. */
-function isolateLeftToRightText(children: ReactNode): ReactNode {
-  const isLeftToRight = typeof children === 'string' && !RIGHT_TO_LEFT_LETTER.test(children);
-  return isLeftToRight ? `\u2066${children}\u2069` : children;
-}
+/** Greek up to Hangul, without the Vietnamese letters and the symbols between them. Space Grotesk has none. */
+const NON_LATIN_LETTER = /[\u0370-\u1dff\u2e80-\ud7af]/;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -36,19 +32,22 @@ export function Text({
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   const writingDirection = useDirection();
+  const needsSystemFont = 'fontFamily' in TEXT_STYLES[variant] && NON_LATIN_LETTER.test(String(children));
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
-        TEXT_STYLES[variant],
+        needsSystemFont
+          ? { ...TEXT_STYLES[variant], fontFamily: undefined, fontWeight: '700' }
+          : TEXT_STYLES[variant],
         { color: colors[color], writingDirection },
         isTabular && styles.tabular,
         isCentered && styles.centered,
         style,
       ]}
     >
-      {writingDirection === 'rtl' ? isolateLeftToRightText(children) : children}
+      {typeof children === 'string' ? isolateText(children, writingDirection === 'rtl') : children}
     </NativeText>
   );
 }

@@ -16,6 +16,7 @@ interface SwipeDown {
   offset: SharedValue<number>;
 }
 
+/** Destructure the result: a worklet copies all of a variable that it captures, and cannot copy a gesture. */
 export function useSwipeDown(onDismiss: () => void): SwipeDown {
   const offset = useSharedValue(0);
   const gesture = Gesture.Pan()

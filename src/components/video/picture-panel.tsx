@@ -53,7 +53,7 @@ export function PicturePanel(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  panel: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   frame: { aspectRatio: ASPECT_RATIO, borderRadius: RADII.card, overflow: 'hidden' },
   controls: {
     flexDirection: 'row',
