@@ -7,26 +7,23 @@ import type { Output } from '@/output/output';
 import type { SpatialRenderer } from '@/services/spatial-renderer';
 import type { Settings } from '@/settings/settings';
 
+import { isStreamOutdated } from './playback-types';
 import type { QueuePlayer } from './queue-player';
 
 /** Keeps the queue and the current work in step with the library. */
 export function followLibrary(player: QueuePlayer, library: Library): void {
   const { store } = player;
-  /** The item that still reads from the network although its work has been downloaded. */
-  let outdatedItemId: number | null = null;
 
   function handleAudioChange(workId: string): void {
-    const { work, itemId, isBuffering, inputStatus } = store.getState();
+    const state = store.getState();
     player.transport.prepareNext(null);
-    if (workId !== work?.id) return;
-    // A reload is audible, so a stream that plays well goes on until it has to wait for the network.
-    const isStreaming = inputStatus !== null && inputStatus.receivedByteCount !== null;
-    if (isStreaming && work.localPath !== null && !isBuffering) outdatedItemId = itemId;
-    else player.reload();
+    if (workId === state.work?.id && !isStreamOutdated(state)) player.reload();
   }
 
-  store.subscribe(({ isBuffering, itemId }) => {
-    if (isBuffering && itemId === outdatedItemId) player.reload();
+  // A reload is audible, so a stream changes to its download only once it stops or meets an obstacle.
+  store.subscribe((state) => {
+    const isPlayingWell = state.isPlaying && !state.isBuffering && !state.inputStatus?.obstacle;
+    if (isStreamOutdated(state) && !isPlayingWell) player.reload();
   });
 
   library.subscribe((event) => {

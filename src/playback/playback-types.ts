@@ -27,6 +27,12 @@ export interface PlaybackState {
   error: AppError | null;
 }
 
+/** Whether the loaded item still reads from the network although its work has been downloaded. */
+export function isStreamOutdated({ work, inputStatus }: PlaybackState): boolean {
+  const isStreaming = inputStatus !== null && inputStatus.receivedByteCount !== null;
+  return isStreaming && work !== null && work.localPath !== null;
+}
+
 export interface PlaybackFailure {
   work: Work;
   error: AppError;

@@ -7,7 +7,7 @@ import type { Measurements } from '@/loudness/measurements';
 import { createEmitter, type Emitter } from '@/services/subscription';
 
 import { createPlayHistory, type PlayHistory } from './play-history';
-import type { PlaybackFailure, PlaybackState } from './playback-types';
+import { isStreamOutdated, type PlaybackFailure, type PlaybackState } from './playback-types';
 import {
   EMPTY_QUEUE,
   getAdjacentEntry,
@@ -124,6 +124,7 @@ export function createQueuePlayer(dependencies: QueuePlayerDependencies): QueueP
   }
 
   function handleError(error: AppError): void {
+    if (isStreamOutdated(store.getState())) return reload();
     const { queue, repeatMode, work, isPlaying } = store.getState();
     const resumePositionMs = DAMAGE_CODES.includes(error.code) ? 0 : transport.getPositionMs();
     transport.unload(resumePositionMs);
