@@ -87,6 +87,8 @@ export function createQueuePlayer(dependencies: QueuePlayerDependencies): QueueP
 
   function startEntry(queue: Queue, { startMs, isPlaying }: { startMs: number; isPlaying: boolean }): void {
     history?.recordPosition(transport.getPositionMs());
+    // Before the state changes, so that its listeners do not read the previous work's position.
+    transport.unload(startMs);
     const entry = getCurrentEntry(queue);
     const work = entry ? library.getWork(entry.workId) : null;
     setCurrentWork(queue, work, isPlaying && work !== null);

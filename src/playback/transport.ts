@@ -87,7 +87,9 @@ export function createTransport(
     if (inputStatus.error) listener.onError(inputStatus.error);
   }
 
-  function closeItems(positionMs: number): void {
+  function unload(positionMs: number): void {
+    renderer.pause();
+    renderer.unload();
     unsubscribeFromStatus?.();
     current.clear();
     next.clear();
@@ -125,8 +127,7 @@ export function createTransport(
   return {
     isLoaded: () => current.getRequest() !== null,
     load(entryId, work, startMs) {
-      renderer.pause();
-      closeItems(startMs);
+      unload(startMs);
       current.load({
         itemId: ++lastItemId,
         entryId,
@@ -139,11 +140,7 @@ export function createTransport(
         },
       });
     },
-    unload(positionMs) {
-      renderer.pause();
-      renderer.unload();
-      closeItems(positionMs);
-    },
+    unload,
     prepareNext(entry) {
       const request = next.getRequest();
       const isPrepared = entry?.entryId === request?.entryId && entry?.work.id === request?.work.id;

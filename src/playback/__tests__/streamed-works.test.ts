@@ -77,3 +77,17 @@ describe('a stream whose download has finished', () => {
     expect(isReadingFile(app)).toBe(false);
   });
 });
+
+describe('the lock screen', () => {
+  const getInfo = (app: TestRuntime) => app.services.mediaSession.store.getState().info;
+
+  it('shows the start of a stream that has ended', async () => {
+    const { app, playback } = await playStream();
+    playback.seek(7800);
+    await waitUntil(() => {
+      app.engine.renderMs(20);
+      return !playback.store.getState().isPlaying;
+    });
+    expect(getInfo(app)).toMatchObject({ isPlaying: false, positionMs: 0 });
+  });
+});
