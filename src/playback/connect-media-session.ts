@@ -50,6 +50,11 @@ function handleSystemEvents({ services, playback, output }: Dependencies): void 
   });
 }
 
+/** A stream's cover arrives after its first sound. */
+function hasSameArtwork(work: Work, other: Work | null): boolean {
+  return work.id === other?.id && work.artworkPath === other.artworkPath;
+}
+
 function publishNowPlaying({ services, playback, artwork, notices }: Dependencies): void {
   const { mediaSession } = services;
   let artworkUri: string | null = null;
@@ -75,7 +80,7 @@ function publishNowPlaying({ services, playback, artwork, notices }: Dependencie
   async function updateArtwork(work: Work): Promise<void> {
     artworkUri = null;
     const uri = await artwork.getUri(work, 'large');
-    if (work.id !== playback.store.getState().work?.id) return;
+    if (!hasSameArtwork(work, playback.store.getState().work)) return;
     artworkUri = uri;
     updateInfo();
   }
@@ -85,7 +90,7 @@ function publishNowPlaying({ services, playback, artwork, notices }: Dependencie
     if (state.isPlaying && !previous.isPlaying) mediaSession.requestFocus();
     const isFirstPlay = state.isPlaying && !hasPlayed;
     hasPlayed ||= state.isPlaying;
-    if (state.work && hasPlayed && (isFirstPlay || state.work.id !== previous.work?.id)) {
+    if (state.work && hasPlayed && (isFirstPlay || !hasSameArtwork(state.work, previous.work))) {
       updateArtwork(state.work).catch(notices.showError);
     }
     const shownFields = ['work', 'itemId', 'isPlaying', 'isBuffering'] as const;

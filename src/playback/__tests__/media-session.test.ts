@@ -14,6 +14,13 @@ it('shows the playing work on the lock screen', async () => {
   expect(session.store.getState().info).toMatchObject({ title: 'A', durationMs: 2000, isPlaying: true });
 });
 
+it('shows a cover that arrives while the work plays', async () => {
+  const { app, playback, session } = await startPlayback();
+  app.library.updateWork(playback.store.getState().work!.id, { artworkPath: 'cover.jpg' });
+  await app.renderOutput(50);
+  expect(session.store.getState().info?.artworkUri).toBe('file:///documents/cover.jpg');
+});
+
 it('leaves the lock screen and the audio focus alone when a queue is only restored', async () => {
   const { services } = await restartApp((await startPlayback()).app);
   expect(services.mediaSession.store.getState()).toEqual({ info: null, focusRequestCount: 0 });
