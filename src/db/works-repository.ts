@@ -29,7 +29,7 @@ export function selectWorks(database: Database, condition: SQL | undefined): Wor
   return database.select(workColumns).from(works).where(condition).orderBy(works.addedAt).all();
 }
 
-/** Every row of a list reads its own work, so this statement is built and compiled only once. */
+/** Every row of a list reads its own work, so this query is built only once. */
 export function prepareSelectWork(database: Database): (workId: string) => Work | null {
   const statement = database
     .select(workColumns)
