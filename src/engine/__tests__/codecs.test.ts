@@ -125,10 +125,21 @@ describe('FLAC', () => {
     expect(Math.max(...differences)).toBeLessThanOrEqual(2 ** -15);
   });
 
-  it('reports a damaged frame', () => {
+  function openTonesDamagedInMiddle() {
     const bytes = readFixture('tones.flac');
     bytes[bytes.length >> 1] ^= 0x10;
-    expect(() => openTones(bytes).read(24000)).toThrow(withCode('corruptFile'));
+    return openTones(bytes);
+  }
+
+  it('reports a damaged frame instead of shifting what follows', () => {
+    expect(() => openTonesDamagedInMiddle().read(16000)).toThrow(withCode('corruptFile'));
+  });
+
+  it('decodes exactly after a seek past a damaged frame', () => {
+    const decoder = openTonesDamagedInMiddle();
+    decoder.seek(17001);
+    const expected = createSine(101, 24000).subarray(17001);
+    expect(findMaxDifference(decoder.read(24000)[0], expected)).toBeLessThanOrEqual(2 ** -15);
   });
 });
 
