@@ -6,7 +6,7 @@ import { createView, readExactly } from '../bytes';
 import { getMaskLabels } from '../channels/channel-mask';
 import { describeChannels } from '../channels/describe-channels';
 import type { AudioDescription } from '../probed-media';
-import { findLastFrameEnds, type StreamInfo } from './last-frame';
+import { findLastFrameEnds, isStartMissing, type StreamInfo } from './frame-headers';
 
 const MARKER_BYTE_COUNT = 4;
 const BLOCK_HEADER_BYTE_COUNT = 4;
@@ -35,13 +35,16 @@ async function skipMetadataBlocks(reader: ByteReader, firstBlockOffset: number):
   return offset;
 }
 
-/** Takes a missing count from the last frame. Throws if the last frames end before the stated count. */
+/** Takes a missing count from the last frame. Throws if frames are missing at either end. */
 async function resolveFrameCount(reader: ByteReader, info: StreamInfo, audioOffset: number): Promise<number> {
   if (audioOffset >= reader.byteCount) {
     throw new AppError(
       'truncatedFile',
       `FLAC metadata size ${audioOffset} reaches file size ${reader.byteCount}`,
     );
+  }
+  if (await isStartMissing(reader, info, audioOffset)) {
+    throw new AppError('truncatedFile', `FLAC frame at offset ${audioOffset} is not the first of its stream`);
   }
   const frameEnds = await findLastFrameEnds(reader, info, audioOffset);
   const lastFrameEnd = frameEnds[frameEnds.length - 1] ?? 0;

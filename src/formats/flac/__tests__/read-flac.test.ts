@@ -28,3 +28,7 @@ it('refuses a file that was cut short', async () => {
     code: 'truncatedFile',
   });
 });
+
+it('refuses a file whose first frames were cut off', async () => {
+  await expect(probeBytes(readFixture('cut-start.flac'))).rejects.toMatchObject({ code: 'truncatedFile' });
+});

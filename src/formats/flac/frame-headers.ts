@@ -61,6 +61,16 @@ function parseFrameEnd(header: Uint8Array, info: StreamInfo): number | null {
   return (isVariableBlockSize ? number : number * info.maxBlockSize) + blockSize;
 }
 
+/** Whether frames before `audioOffset` were cut off without re-encoding, which keeps the frame numbers. */
+export async function isStartMissing(
+  reader: ByteReader,
+  info: StreamInfo,
+  audioOffset: number,
+): Promise<boolean> {
+  const frameEnd = parseFrameEnd(await reader.read(audioOffset, MAX_HEADER_BYTE_COUNT), info);
+  return frameEnd !== null && frameEnd > info.maxBlockSize;
+}
+
 /** Returns the end positions of the FLAC frames that start near the end of the file, in file order. */
 export async function findLastFrameEnds(
   reader: ByteReader,
