@@ -24,6 +24,12 @@ export function decodeAscii(bytes: Uint8Array, offset: number, length: number): 
   return Reflect.apply(String.fromCharCode, null, bytes.subarray(offset, offset + length));
 }
 
+/** Decodes text whose format states no encoding: as UTF-8 if it is valid as such, or else as Latin-1. */
+export function decodeLegacyText(bytes: Uint8Array): string {
+  const text = new TextDecoder().decode(bytes);
+  return text.includes('\uFFFD') ? Array.from(bytes, (byte) => String.fromCharCode(byte)).join('') : text;
+}
+
 export function createView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 }

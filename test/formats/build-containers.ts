@@ -58,6 +58,7 @@ export function buildRiff(chunks: BytePart[], magic = 'RIFF') {
 const AIFF_SAMPLE_RATE = [0x40, 0x0e, 0xac, 0x44, 0, 0, 0, 0, 0, 0];
 
 interface AiffOptions {
+  textChunks?: Record<string, BytePart>;
   samples: BytePart;
   frameCount: number;
   bitDepth?: number;
@@ -97,6 +98,7 @@ export function buildAiff({
       compressionType ? 'AIFC' : 'AIFF',
       build('COMM', compressionType ? joinBytes(common, compressionType, [0, 0]) : common),
       channelLayout ? build('CHAN', channelLayout) : [],
+      ...Object.entries(options.textChunks ?? {}).map(([id, text]) => build(id, text)),
       build('SSND', sound, soundSize),
     ),
   );

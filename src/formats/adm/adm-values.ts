@@ -2,7 +2,7 @@ import { decode } from 'saxen';
 
 import { AppError } from '@/errors/app-error';
 
-import { encodeAscii } from '../bytes';
+import { decodeLegacyText, encodeAscii } from '../bytes';
 
 /** Far beyond any position, gain or time in seconds. Larger values would overflow the engine's floats. */
 const MAX_MAGNITUDE = 1e9;
@@ -43,10 +43,9 @@ export function parseGain(text: string, gainUnit: string | undefined): number {
   return /^\s*-inf/i.test(text) ? 0 : Math.min(10 ** (parseNumber(text, 'gain') / 20), MAX_GAIN);
 }
 
-/** `text` holds one character per byte. The bytes are UTF-8 if they are valid as such, or else Latin-1. */
+/** `text` holds one character per byte. */
 export function decodeName(text: string): string {
-  const utf8Text = new TextDecoder().decode(encodeAscii(text));
-  return decode(utf8Text.includes('\uFFFD') ? text : utf8Text).trim();
+  return decode(decodeLegacyText(encodeAscii(text))).trim();
 }
 
 /** The hexadecimal digits of an id appear in either case, even within one file. */

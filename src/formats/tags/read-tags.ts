@@ -5,6 +5,7 @@ import type { Credit } from '@/library/work';
 
 import type { ByteReader } from '../byte-reader';
 import { EMPTY_TAGS, type MediaTags, type ProbedMedia } from '../probed-media';
+import { readAiffNames } from './aiff-names';
 import { CREDIT_ROLES } from './credit-roles';
 import { parseMetadata } from './parse-metadata';
 import { readStreamTags, type StreamTags } from './stream-tags';
@@ -27,10 +28,14 @@ function readCredits(common: ICommonTagsResult): Credit[] {
   );
 }
 
-function readMediaTags({ common }: IAudioMetadata): MediaTags {
+async function readMediaTags(reader: ByteReader, { common, native }: IAudioMetadata): Promise<MediaTags> {
+  const hasOnlyAiffChunks = Object.keys(native).join() === 'AIFF';
+  const { title, artist } = hasOnlyAiffChunks
+    ? await readAiffNames(reader)
+    : { title: common.title, artist: getArtist(common) };
   return {
-    title: cleanText(common.title),
-    artist: cleanText(getArtist(common)) ?? cleanText(common.albumArtist),
+    title: cleanText(title),
+    artist: cleanText(artist) ?? cleanText(common.albumArtist),
     album: cleanText(common.album),
     trackNumber: common.trackNumber || null,
     genre: cleanText([...new Set(common.genres)].join(', ')),
@@ -62,7 +67,7 @@ export async function readTags(reader: ByteReader, signal?: AbortSignal): Promis
   const artwork = getCover(metadata)?.data ?? null;
   if (artwork && artwork.length > MAX_ARTWORK_BYTE_COUNT) throw createArtworkError();
   return {
-    tags: readMediaTags(metadata),
+    tags: await readMediaTags(reader, metadata),
     artwork: artwork?.length ? artwork : null,
     ...readStreamTags(metadata),
   };

@@ -1,4 +1,4 @@
-import { buildChunk, buildCoverTag, joinBytes } from '../../../../test/formats/build-containers';
+import { buildAiff, buildChunk, buildCoverTag, joinBytes } from '../../../../test/formats/build-containers';
 import { createSilence, probeBytes, readFixture } from '../../../../test/formats/probe-bytes';
 import { decodeAscii } from '../../bytes';
 import { EMPTY_TAGS } from '../../probed-media';
@@ -31,6 +31,15 @@ it('treats a blank title as none', async () => {
     artist: 'Björk',
   });
 });
+
+it.each(['utf8', 'latin1'] as const)(
+  'reads the name and author chunks of an AIFF file in %s',
+  async (encoding) => {
+    const textChunks = { NAME: Buffer.from('Café', encoding), AUTH: Buffer.from('Björk', encoding) };
+    const { tags } = await probeBytes(buildAiff({ samples: [0, 0], frameCount: 1, textChunks }));
+    expect(tags).toMatchObject({ title: 'Café', artist: 'Björk' });
+  },
+);
 
 it('opens a file whose tags cannot be parsed', async () => {
   expect((await probeBytes(buildWav(buildChunk('CSET', [1, 2])))).tags).toEqual(EMPTY_TAGS);
