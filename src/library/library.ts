@@ -32,7 +32,7 @@ export interface Library extends ChangeFeed<LibraryEvent> {
   notifyAudioChanged(workId: string): void;
   /** Removes the row, every row that references it, and its files. */
   deleteWork(workId: string): void;
-  /** Removes what an interrupted import or deletion left behind. Call it at start, before any import. */
+  /** Removes what an interrupted import or deletion, or a share, left behind. Call it at start, before any import. */
   removeOrphanedFiles(): void;
 }
 
@@ -94,6 +94,7 @@ export function createLibrary({ database, services: { fileSystem } }: LibraryDep
       for (const storedWorkId of listStoredWorkIds(fileSystem)) {
         if (!workIds.has(storedWorkId)) removeWorkFiles(fileSystem, storedWorkId);
       }
+      removeSharedFiles(fileSystem);
     },
   };
 }

@@ -52,6 +52,13 @@ it('opens no share sheet after a cancel', async () => {
   expect(sharedFiles).toEqual([]);
 });
 
+it('removes the shared copy at the next start', async () => {
+  const { workSharing, library, fileSystem } = await createSharing();
+  await workSharing.shareWork(localWork);
+  library.removeOrphanedFiles();
+  expect([...fileSystem.files.keys()]).toEqual(['file:///documents/works/a/audio.wav']);
+});
+
 it('refuses when the copy does not fit', async () => {
   const { workSharing, fileSystem } = await createSharing();
   fileSystem.capacityByteCount = 5;
