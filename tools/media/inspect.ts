@@ -4,7 +4,7 @@ import { getDurationMs } from '@/formats/audio-program';
 import { getTitleFromFileName } from '@/import/new-work';
 
 import { probeFile } from './open-media';
-import { printFileLines } from './print-lines';
+import { parseFilePaths, printFileLines } from './print-lines';
 
 async function inspectFile(filePath: string): Promise<object> {
   const media = await probeFile(filePath);
@@ -24,5 +24,5 @@ async function inspectFile(filePath: string): Promise<object> {
 }
 
 export function runInspect(args: string[]): Promise<number> {
-  return printFileLines(args, inspectFile);
+  return printFileLines(parseFilePaths(args), inspectFile);
 }

@@ -6,7 +6,7 @@ import { computePlrLu, CURVE_POINT_COUNT, ENERGY_DIRECTIONS, type Measurement } 
 import { createNodeFileSystem } from '../node-file-system';
 import { createOfflineEngine } from '../wasm/offline-engine';
 import { openMedia } from './open-media';
-import { printFileLines } from './print-lines';
+import { parseFilePaths, printFileLines } from './print-lines';
 
 /** Always analyses the audio, also for a package that carries a measurement. */
 export async function measureFile(
@@ -41,5 +41,5 @@ async function describeLoudness(filePath: string): Promise<object> {
 }
 
 export function runMeasure(args: string[]): Promise<number> {
-  return printFileLines(args, describeLoudness);
+  return printFileLines(parseFilePaths(args), describeLoudness);
 }

@@ -1,14 +1,20 @@
+import { parseArgs } from 'node:util';
+
 import { toAppError } from '@/errors/app-error';
 
-/** Prints one JSON line per file, and returns the exit status: 1 if any file is unreadable, 2 without files. */
+import { UsageError } from './usage-error';
+
+export function parseFilePaths(args: string[]): string[] {
+  const { positionals } = parseArgs({ args, allowPositionals: true });
+  if (positionals.length === 0) throw new UsageError('expected at least one FILE argument');
+  return positionals;
+}
+
+/** Prints one JSON line per file, and returns the exit status: 1 if any file failed. */
 export async function printFileLines(
   paths: readonly string[],
   describeFile: (filePath: string) => Promise<object>,
 ): Promise<number> {
-  if (paths.length === 0) {
-    console.error('expected at least one FILE argument');
-    return 2;
-  }
   let exitStatus = 0;
   for (const path of paths) {
     try {

@@ -2,7 +2,6 @@ import fs from 'node:fs';
 import os from 'node:os';
 import { parseArgs } from 'node:util';
 
-import { toAppError } from '@/errors/app-error';
 import { encodeWavHeader, encodeWavSamples } from '@/formats/wav/write-wav';
 import { convertAnglesToQuaternion, type HeadAngles } from '@/head-tracking/quaternion';
 import { computeGainPlan, DEFAULT_TARGET_LUFS } from '@/loudness/gain-plan';
@@ -13,8 +12,9 @@ import { createNodeFileSystem, toFileUri } from '../node-file-system';
 import { createOfflineEngine, type OfflineEngine } from '../wasm/offline-engine';
 import { OUTPUT_SAMPLE_RATE } from '../wasm/wasm-player';
 import { openMedia } from './open-media';
+import { printFileLines } from './print-lines';
+import { UsageError } from './usage-error';
 
-const USAGE = 'usage: render FILE OUTPUT.wav [--yaw DEGREES] [--pitch DEGREES] [--roll DEGREES]';
 const WRITE_FRAME_COUNT = OUTPUT_SAMPLE_RATE;
 
 interface RenderRequest {
@@ -26,11 +26,11 @@ interface RenderRequest {
 function parseDegrees(name: string, text = '0'): number {
   const degrees = Number(text);
   if (text.trim() === '' || !Number.isFinite(degrees))
-    throw new Error(`--${name} "${text}" is not a number of degrees`);
+    throw new UsageError(`--${name} "${text}" is not a number of degrees`);
   return degrees;
 }
 
-function parseRequest(args: string[]): RenderRequest | null {
+function parseRequest(args: string[]): RenderRequest {
   // `parseArgs` takes a negative value for an option unless it is attached with an equals sign.
   const attachedArgs = args
     .join('\0')
@@ -41,14 +41,16 @@ function parseRequest(args: string[]): RenderRequest | null {
     options: { yaw: { type: 'string' }, pitch: { type: 'string' }, roll: { type: 'string' } },
     allowPositionals: true,
   });
-  if (positionals.length !== 2) return null;
+  if (positionals.length !== 2) throw new UsageError('expected FILE and OUTPUT.wav arguments');
   const [inputPath, outputPath] = positionals;
   if (
     [inputPath, outputPath].every(fs.existsSync) &&
     fs.realpathSync(inputPath) === fs.realpathSync(outputPath)
   ) {
-    throw new Error(`output ${outputPath} is the input file`);
+    throw new UsageError(`output ${outputPath} is the input file`);
   }
+  if (fs.statSync(outputPath, { throwIfNoEntry: false })?.isDirectory())
+    throw new UsageError(`output ${outputPath} is a directory`);
   const angles = {
     yawDegrees: parseDegrees('yaw', values.yaw),
     pitchDegrees: parseDegrees('pitch', values.pitch),
@@ -106,16 +108,8 @@ async function renderFile({ inputPath, outputPath, angles }: RenderRequest): Pro
 
 export async function runRender(args: string[]): Promise<number> {
   const request = parseRequest(args);
-  if (!request) {
-    console.error(USAGE);
-    return 2;
-  }
-  try {
-    const headroomTrimDb = await renderFile(request);
-    console.log(JSON.stringify({ path: request.inputPath, output: request.outputPath, headroomTrimDb }));
-    return 0;
-  } catch (error) {
-    console.log(JSON.stringify({ path: request.inputPath, error: toAppError(error).message }));
-    return 1;
-  }
+  return printFileLines([request.inputPath], async () => ({
+    output: request.outputPath,
+    headroomTrimDb: await renderFile(request),
+  }));
 }

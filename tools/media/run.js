@@ -29,6 +29,8 @@ async function runMediaTool() {
     // With its `sideEffects: false` applied, esbuild leaves out the initialisation of music-metadata.
     ignoreAnnotations: true,
   });
+  // npm starts a script in the project directory, but file arguments are relative to the caller's.
+  if (process.env.npm_lifecycle_event === 'media') process.chdir(process.env.INIT_CWD ?? '.');
   try {
     require(bundlePath);
   } finally {

@@ -1,7 +1,7 @@
 import { copyFile, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { toAppError } from '@/errors/app-error';
+import { AppError, toAppError } from '@/errors/app-error';
 import { getDurationMs } from '@/formats/audio-program';
 import { withReader, type FileSystem } from '@/services/file-system';
 import { mp4VideoProbe } from '@/video/mp4-video-probe';
@@ -30,7 +30,8 @@ async function prefixErrors<Result>(file: string, operation: Promise<Result>): P
   try {
     return await operation;
   } catch (error) {
-    throw new Error(`${file}: ${toAppError(error).message}`, { cause: error });
+    const { code, message, details } = toAppError(error);
+    throw new AppError(code, `${file}: ${message}`, details, { cause: error });
   }
 }
 
