@@ -61,6 +61,20 @@ module.exports = defineConfig([
     files: ['src/**'],
     ignores: TEST_FILES,
     rules: {
+      // Both faults show only on a phone.
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "CallExpression[callee.name=/^use(AnimatedStyle|DerivedValue)$/] CallExpression[callee.property.name='get'][callee.object.type='MemberExpression']",
+          message: 'A worklet copies the whole object that it refers to. Destructure the shared value first.',
+        },
+        {
+          selector:
+            "JSXOpeningElement[name.name='View']:has(JSXAttribute[name.name='aria-hidden'] > JSXExpressionContainer):not(:has(JSXAttribute[name.name='collapsable']))",
+          message: 'A change of aria-hidden re-parents the children on Fabric. Set collapsable={false}.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         ...['WebAssembly', 'SharedArrayBuffer', 'crypto', 'Buffer', 'window', 'document'].map((name) => ({

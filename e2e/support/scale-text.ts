@@ -10,6 +10,7 @@ export async function scaleText(page: Page, fontScale: number): Promise<void> {
     function getMaxScale(element: Element): number {
       let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
       for (; fiber; fiber = fiber.return) {
+        if (fiber.memoizedProps?.allowFontScaling === false) return 1;
         if (fiber.memoizedProps?.maxFontSizeMultiplier) return fiber.memoizedProps.maxFontSizeMultiplier;
       }
       return 1;

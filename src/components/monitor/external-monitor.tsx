@@ -23,6 +23,6 @@ export function ExternalMonitor(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  display: { flex: 1, justifyContent: 'flex-end', padding: SPACING.xl },
-  caption: { width: '30%', flexDirection: 'row' },
+  display: { flex: 1, justifyContent: 'flex-end', padding: SPACING.lg },
+  caption: { width: '45%', flexDirection: 'row' },
 });

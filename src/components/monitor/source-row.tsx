@@ -80,7 +80,7 @@ export function SourceRow({ source, index, reading, levels }: SourceRowProps): R
               ]}
             />
           </LeftToRightView>
-          <Text variant="meta" color="onSurfaceVariant" isTabular numberOfLines={1}>
+          <Text variant="meta" color="onSurfaceVariant" isTabular>
             {position}
           </Text>
         </View>

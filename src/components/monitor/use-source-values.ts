@@ -9,7 +9,7 @@ const NO_VALUES = new Float32Array();
 export function useSourceValues(intervalMs: number, isActive: boolean): Float32Array {
   const { monitor } = useRuntime();
   const [values, setValues] = useState(NO_VALUES);
-  const ageMs = useRef(0);
+  const ageMs = useRef(intervalMs);
 
   useAnimationFrames((elapsedMs) => {
     ageMs.current += elapsedMs;

@@ -31,7 +31,7 @@ export function WorkCaption({ isLarge }: { isLarge?: boolean }): ReactElement {
       <Text
         role="heading"
         variant={isLarge ? 'headline' : 'title'}
-        numberOfLines={isLarge ? 2 : 1}
+        numberOfLines={1}
         maxFontSizeMultiplier={1.3}
       >
         {title}

@@ -1,4 +1,12 @@
-import { DarkTheme, DefaultTheme, LocaleProvider, Stack, ThemeProvider, useSegments } from 'expo-router';
+import {
+  DarkTheme,
+  DefaultTheme,
+  LocaleProvider,
+  Stack,
+  ThemeProvider,
+  useGlobalSearchParams,
+  useSegments,
+} from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
@@ -33,8 +41,13 @@ function DockedNoticeHost(): ReactElement {
   const [segment] = useSegments();
   const { isWide } = useWindowLayout();
   const isTab = segment === '(tabs)';
+  const isInfoTab = useGlobalSearchParams().tab === 'info';
   const dockHeight = useDockHeight(isTab && !isWide);
-  return <NoticeHost bottomOffset={isTab || MINI_PLAYER_SEGMENTS.includes(segment) ? dockHeight : 0} />;
+  return (
+    <NoticeHost
+      bottomOffset={isTab || isInfoTab || MINI_PLAYER_SEGMENTS.includes(segment) ? dockHeight : 0}
+    />
+  );
 }
 
 export function RootLayout(): ReactElement {

@@ -20,5 +20,5 @@ export function HeadTrackingChip(): ReactElement {
 const styles = StyleSheet.create({
   frame: { flexShrink: 1 },
   // Dimmed less than a disabled control, because a press still opens the explanation.
-  unavailable: { opacity: 0.62 },
+  unavailable: { opacity: 0.7 },
 });

@@ -27,10 +27,10 @@ function TitleRow({ work }: { work: Work }): ReactElement {
   return (
     <View style={styles.titleRow}>
       <View style={styles.titles}>
-        <Text role="heading" variant="headline" numberOfLines={2}>
+        <Text role="heading" variant="headline" numberOfLines={2} maxFontSizeMultiplier={1.5}>
           {work.title}
         </Text>
-        <Text color="onSurfaceVariant" numberOfLines={1}>
+        <Text color="onSurfaceVariant" numberOfLines={2}>
           {joinFacts(getArtistLabel(work), getFormatLabel(work))}
         </Text>
       </View>

@@ -56,7 +56,7 @@ export function PlayerVisual({ work, tab, swipeGesture }: PlayerVisualProps): Re
 }
 
 const styles = StyleSheet.create({
-  visual: { flex: 1, minHeight: 180 },
+  visual: { flex: 1 },
   artworkArea: {
     position: 'absolute',
     inset: 0,

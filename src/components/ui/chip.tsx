@@ -35,7 +35,12 @@ export function Chip({
       <View style={[styles.chip, { backgroundColor: background }]}>
         {icon && <Icon name={icon} size={18} color={content} />}
         {!isLabelHidden && (
-          <Text variant="label" numberOfLines={1} style={[styles.label, { color: content }]}>
+          <Text
+            variant="label"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={[styles.label, { color: content }]}
+          >
             {label}
           </Text>
         )}

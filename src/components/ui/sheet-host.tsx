@@ -10,7 +10,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const entries = useStore(sheetStore, (state) => state.entries);
   return (
     <>
-      <View aria-hidden={entries.some((entry) => entry.isOpen)} style={styles.screens}>
+      {/* Fabric would otherwise flatten this view while it is not hidden, and re-parent the screens. */}
+      <View collapsable={false} aria-hidden={entries.some((entry) => entry.isOpen)} style={styles.screens}>
         {children}
       </View>
       {entries.map((entry) => (

@@ -71,7 +71,7 @@ export function SheetPanel({ id, isOpen, content }: SheetEntry): ReactElement {
           <View style={styles.header}>
             <View style={[styles.handle, { backgroundColor: colors.outlineVariant }]} />
             {title !== undefined && (
-              <Text role="heading" variant="headline" numberOfLines={3}>
+              <Text role="heading" variant="headline" numberOfLines={3} maxFontSizeMultiplier={1.4}>
                 {title}
               </Text>
             )}
