@@ -9,6 +9,7 @@ import {
   updateWork,
   waitForArtwork,
 } from './support/library';
+import { expectDownloadState, startDownload } from './support/streaming';
 import { expect, test } from './support/test';
 
 test('acceptance 01: an empty library shows "Add a work" and no rows', async ({ page }) => {
@@ -28,6 +29,13 @@ test.describe('with the samples', () => {
     await expectPlaybackToAdvance(page);
     await page.goBack();
     await expect(getEntry(getHomeRow(page, 'Recently played'), 'Fireflies')).toBeVisible();
+  });
+
+  test('the banner counts down while its work plays', async ({ page }) => {
+    await playWork(page, 'Glass Orbit');
+    await page.goBack();
+    const timeLeft = page.getByText(/\d left$/);
+    await expect(timeLeft).not.toHaveText(await timeLeft.innerText(), { timeout: 3000 });
   });
 
   test('a favourite made by a long press survives a restart', async ({ page }) => {
@@ -84,6 +92,17 @@ test.describe('with the samples', () => {
     await chooseInSheet(page, 'Download');
     await openMenu(page, 'Slow Carousel');
     await expect(getButton(page, 'Remove download')).toBeVisible();
+  });
+
+  test('the menu asks before it removes a download', async ({ page }) => {
+    const workId = await getWorkId(page, 'Slow Carousel');
+    await startDownload(page, workId);
+    await expectDownloadState(page, workId, 'done');
+    await openMenu(page, 'Slow Carousel');
+    await chooseInSheet(page, 'Remove download');
+    await expect(page.getByRole('heading', { name: 'Remove this download?' })).toBeVisible();
+    await chooseInSheet(page, 'Remove');
+    await expectDownloadState(page, workId, 'none');
   });
 
   test('deleting asks first, and removes the files of a playing work', async ({ page }) => {

@@ -4,10 +4,11 @@ import type { Page } from '@playwright/test';
 
 import { addSine, createSilence } from '../dev/samples/synthesis/generators';
 import { expectPlaybackToAdvance, getPositionMs, navigate, openApp } from './support/app';
-import { getEntry, getHomeRow } from './support/library';
+import { getButton, getEntry, getHomeRow } from './support/library';
 import {
   getFigure,
   importChannels,
+  openUnmeasuredStream,
   playMeasuredWork,
   restartAnalysis,
   waitForAnalyses,
@@ -67,6 +68,19 @@ test('a failed measurement can be tried again', async ({ page }) => {
   await expect(getFigure(page, 'loudness')).toHaveText('Loudness–LUFS');
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(getFigure(page, 'loudness')).toHaveText(/−\d+\.\dLUFS/);
+});
+
+test('Info downloads a stream to measure it', async ({ page }) => {
+  await openApp(page);
+  await openUnmeasuredStream(page);
+  await getButton(page, 'Download').click();
+  await expect(getFigure(page, 'loudness')).toHaveText(/−\d+\.\dLUFS/, { timeout: 60_000 });
+});
+
+test('an unmeasured latency leads to the latency test', async ({ page }) => {
+  await importIntoEmptyApp(page, 'Quiet', createQuietPiece());
+  await getButton(page, /^Output latency/).click();
+  await expect(getButton(page, 'Start the test')).toBeVisible();
 });
 
 test('sound resumes where a drag on the energy curve is released', async ({ page }) => {

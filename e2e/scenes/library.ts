@@ -85,10 +85,10 @@ function createScene(name: string, ...steps: ((page: Page) => Promise<unknown>)[
 }
 
 const openPath = (path: string) => (page: Page) => navigate(page, path);
-const press = (name: string) => (page: Page) => getButton(page, name).click();
-const choose = (name: string) => (page: Page) => chooseInSheet(page, name);
+const pressButton = (name: string) => (page: Page) => getButton(page, name).click();
+const chooseAction = (name: string) => (page: Page) => chooseInSheet(page, name);
 const openMenuOf = (title: string) => (page: Page) => openMenu(page, title);
-const search = (text: string) => (page: Page) => page.getByRole('searchbox').fill(text);
+const enterSearchText = (text: string) => (page: Page) => page.getByRole('searchbox').fill(text);
 const openEvening = (page: Page) => openNewPlaylist(page, 'Evening', EVENING_TITLES);
 const lengthenTitle = (page: Page) => updateWork(page, 'Glass Orbit', { title: LONG_TITLE });
 
@@ -98,8 +98,8 @@ export const scenes: Scene[] = [
   createScene('home-cover', addHistory, addLightCover),
   createScene('home-long-title', addHistory, lengthenTitle),
   createScene('home-scrolled', addHistory, (page) => getHomeRow(page, 'Packages').scrollIntoViewIfNeeded()),
-  createScene('search', search('r')),
-  createScene('search-no-results', search('harpsichord')),
+  createScene('search', enterSearchText('r')),
+  createScene('search-no-results', enterSearchText('harpsichord')),
   createScene('list', lengthenTitle, openPath('/list/recentlyAdded')),
   createScene(
     'list-grouped',
@@ -107,12 +107,17 @@ export const scenes: Scene[] = [
     openPath('/list/recentlyAdded'),
     (page) => page.getByRole('switch').click(),
   ),
-  createScene('list-sort', openPath('/list/packages'), press('Sort by, Recently added')),
+  createScene('list-sort', openPath('/list/packages'), pressButton('Sort by, Recently added')),
   createScene('list-videos', addHistory, openPath('/list/videos')),
   createScene('list-empty', openPath('/list/favourites')),
   createScene('work-menu', openPath('/list/packages'), openMenuOf('Slow Carousel')),
-  createScene('work-delete', lengthenTitle, openMenuOf(LONG_TITLE), choose('Delete')),
-  createScene('work-add-to-playlist', addPlaylists, openMenuOf('Glass Orbit'), choose('Add to playlist')),
+  createScene('work-delete', lengthenTitle, openMenuOf(LONG_TITLE), chooseAction('Delete')),
+  createScene(
+    'work-add-to-playlist',
+    addPlaylists,
+    openMenuOf('Glass Orbit'),
+    chooseAction('Add to playlist'),
+  ),
   createScene('work-sharing', (page) =>
     page.evaluate(() =>
       window.preview.runtime.workSharing.store.setState({
@@ -122,12 +127,18 @@ export const scenes: Scene[] = [
   ),
   createScene('playlists-empty', openPath('/playlists')),
   createScene('playlists', addPlaylists, openPath('/playlists')),
-  createScene('playlist-name-error', openPath('/playlists'), press('New playlist'), choose('Save')),
+  createScene(
+    'playlist-name-error',
+    openPath('/playlists'),
+    pressButton('New playlist'),
+    chooseAction('Save'),
+  ),
   createScene('playlist', openEvening),
   createScene('playlist-menu', openEvening, openMenuOf('Evening')),
   createScene('playlist-item-menu', openEvening, openMenuOf('Rain Above')),
-  createScene('playlist-add-works', openEvening, press('Add works')),
+  createScene('playlist-add-works', openEvening, pressButton('Add works')),
   createScene('playlist-empty', (page) => openNewPlaylist(page, LONG_TITLE, [])),
+  createScene('playlist-missing', openPath('/playlist/deleted')),
   createScene('playlist-unavailable', importIncompletePlaylist),
   createScene('playlist-unavailable-item', importIncompletePlaylist, (page) =>
     getEntry(page, 'Harbour Lights').click(),

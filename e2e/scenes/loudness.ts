@@ -4,6 +4,7 @@ import { navigate } from '../support/app';
 import {
   importChannels,
   openDeliveryCheck,
+  openUnmeasuredStream,
   playMeasuredWork,
   restartAnalysis,
   waitForAnalyses,
@@ -30,6 +31,7 @@ export const scenes: Scene[] = [
     name: 'info-objects',
     arrange: (page) => openInfo(page, 'Fireflies').then(() => scrollToText(page, 'Source levels')),
   },
+  { name: 'info-stream', arrange: openUnmeasuredStream },
   {
     name: 'info-measuring',
     arrange: async (page) => restartAnalysis(page, await openInfo(page, 'Glass Orbit'), 'stall'),

@@ -64,10 +64,28 @@ export const scenes: Scene[] = [
     arrange: (page) => arrangeAllStates(page).then(() => navigate(page, '/downloads')),
   },
   {
-    name: 'downloads-offline-remove',
+    name: 'downloads-storage-full',
+    library: 'empty',
+    async arrange(page) {
+      const workId = await addStream(page, 'slow-carousel.smxd');
+      await page.evaluate(() => (window.preview.services.fileSystem.capacityByteCount = 0));
+      await startDownload(page, workId);
+      await expectDownloadState(page, workId, 'failed');
+      await navigate(page, '/downloads');
+    },
+  },
+  {
+    name: 'downloads-offline',
     async arrange(page) {
       await downloadCarousel(page);
       await setNetworkType(page, 'none');
+      await navigate(page, '/downloads');
+    },
+  },
+  {
+    name: 'downloads-remove',
+    async arrange(page) {
+      await downloadCarousel(page);
       await navigate(page, '/downloads');
       await page.getByRole('button', { name: 'Remove the download of Slow Carousel' }).click();
     },

@@ -58,3 +58,9 @@ export async function restartAnalysis(page: Page, workId: string, outcome: 'stal
     [workId, outcome],
   );
 }
+
+/** Opens Info on a stream whose package brings no measurement. */
+export async function openUnmeasuredStream(page: Page): Promise<void> {
+  const workId = await playMeasuredWork(page, 'Slow Carousel', { tab: 'info' });
+  await page.evaluate((id) => window.preview.runtime.measurements.retry(id), workId);
+}

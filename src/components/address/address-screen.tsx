@@ -24,18 +24,18 @@ const FIELD_ERROR_CODES: readonly ErrorCode[] = [
 export function AddressScreen(): ReactElement {
   const { t } = useTranslation();
   const [address, setAddress] = useState('');
-  const { isOpening, error, open, reset } = useOpenAddress();
+  const { isOpening, error, openAddress, resetAttempt } = useOpenAddress();
   const isFieldError = error !== null && FIELD_ERROR_CODES.includes(error.code);
   const isEmpty = address.trim() === '';
 
   function changeAddress(text: string): void {
-    reset();
+    resetAttempt();
     setAddress(text);
   }
 
   function followRedirect(target: string): void {
     setAddress(target);
-    open(target);
+    openAddress(target);
   }
 
   return (
@@ -52,7 +52,7 @@ export function AddressScreen(): ReactElement {
         enterKeyHint="go"
         style={styles.address}
         onChangeText={changeAddress}
-        onSubmitEditing={() => !isEmpty && open(address)}
+        onSubmitEditing={() => !isEmpty && openAddress(address)}
       />
       {error && !isFieldError && <AddressFailure error={error} onFollowRedirect={followRedirect} />}
       {error?.code !== 'foreignRedirect' && (
@@ -63,9 +63,9 @@ export function AddressScreen(): ReactElement {
             size="large"
             isBusy={isOpening}
             disabled={isEmpty}
-            onPress={() => open(address)}
+            onPress={() => openAddress(address)}
           />
-          {isOpening && <Button label={t('common.cancel')} variant="text" onPress={reset} />}
+          {isOpening && <Button label={t('common.cancel')} variant="text" onPress={resetAttempt} />}
         </View>
       )}
       <Group>

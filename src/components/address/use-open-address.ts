@@ -4,16 +4,16 @@ import { useEffect, useState } from 'react';
 import { toAppError, type AppError } from '@/errors/app-error';
 import { useRuntime } from '@/runtime/runtime-context';
 
-export interface OpenAddress {
+export interface AddressOpener {
   isOpening: boolean;
   error: AppError | null;
   /** Adds the work, plays it and replaces this screen with Now Playing. */
-  open(address: string): void;
+  openAddress(address: string): void;
   /** Cancels the attempt that is under way and forgets the last error. */
-  reset(): void;
+  resetAttempt(): void;
 }
 
-export function useOpenAddress(): OpenAddress {
+export function useOpenAddress(): AddressOpener {
   const { streams, playback } = useRuntime();
   const router = useRouter();
   const [attempt, setAttempt] = useState<AbortController | null>(null);
@@ -22,7 +22,7 @@ export function useOpenAddress(): OpenAddress {
   // Replacing an attempt or leaving the screen aborts it.
   useEffect(() => () => attempt?.abort(), [attempt]);
 
-  function open(address: string): void {
+  function openAddress(address: string): void {
     const controller = new AbortController();
     setAttempt(controller);
     setError(null);
@@ -40,10 +40,10 @@ export function useOpenAddress(): OpenAddress {
     );
   }
 
-  function reset(): void {
+  function resetAttempt(): void {
     setAttempt(null);
     setError(null);
   }
 
-  return { isOpening: attempt !== null, error, open, reset };
+  return { isOpening: attempt !== null, error, openAddress, resetAttempt };
 }

@@ -1,23 +1,23 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AnalysisStatus } from '@/components/info/analysis-status';
 import { useMeasurement } from '@/components/info/use-measurement';
+import { MediaHeader } from '@/components/library/media-header';
+import { ROW_ARTWORK_STYLE } from '@/components/library/media-row';
 import { joinFacts, useWorkLabels } from '@/components/library/use-work-labels';
+import { WorkArtwork } from '@/components/library/work-artwork';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { ScrollScreen } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
-import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/i18n/use-formatters';
 import type { Work } from '@/library/work';
 import { createDeliveryReport, shareDeliveryReport } from '@/loudness/delivery-report';
 import { summarizeDelivery, type DeliverySummary } from '@/loudness/delivery-summary';
 import { useRuntime } from '@/runtime/runtime-context';
-import { SPACING } from '@/theme/tokens';
 
 import { DeliveryResults } from './delivery-results';
 
@@ -51,14 +51,15 @@ function WorkDeliveryCheck({ work }: { work: Work }): ReactElement {
         )
       }
     >
-      <View style={styles.heading}>
-        <Text variant="title" numberOfLines={2}>
-          {work.title}
-        </Text>
-        <Text color="onSurfaceVariant" numberOfLines={2}>
-          {joinFacts(getArtistLabel(work), getFormatLabel(work), formatters.formatDuration(work.durationMs))}
-        </Text>
-      </View>
+      <MediaHeader
+        artwork={<WorkArtwork work={work} style={ROW_ARTWORK_STYLE} />}
+        title={work.title}
+        detail={joinFacts(
+          getArtistLabel(work),
+          getFormatLabel(work),
+          formatters.formatDuration(work.durationMs),
+        )}
+      />
       <AnalysisStatus work={work} />
       {summary && (
         <DeliveryResults measurement={measurement} summary={summary} durationMs={work.durationMs} />
@@ -81,5 +82,3 @@ export function DeliveryCheckScreen(): ReactElement {
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({ heading: { paddingHorizontal: SPACING.md } });

@@ -19,6 +19,8 @@ const GRID_STEP = 32;
 const VERTICAL_PADDING = 8;
 const AXIS_WIDTH = 32;
 const MARKER_RADIUS = 4;
+/** In a shorter work, a time rounded to seconds is too far from the middle of the axis. */
+const MIN_MIDDLE_LABEL_DURATION_MS = 10_000;
 
 interface ShortTermPlotProps {
   measurement: Measurement;
@@ -91,7 +93,7 @@ export function ShortTermPlot({
         </View>
       </LeftToRightView>
       <LeftToRightView style={styles.times}>
-        {[0, 0.5, 1].map((fraction) => (
+        {(durationMs < MIN_MIDDLE_LABEL_DURATION_MS ? [0, 1] : [0, 0.5, 1]).map((fraction) => (
           <Text key={fraction} variant="meta" color="onSurfaceVariant" isTabular>
             {formatDuration(fraction * durationMs)}
           </Text>

@@ -6,7 +6,6 @@ import { Group, Tile } from '@/components/ui/group';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { CriterionSummary, StandardSummary } from '@/loudness/delivery-summary';
-import { applyOpacity } from '@/theme/color-schemes';
 import { useTheme } from '@/theme/theme-provider';
 import { RADII, SPACING } from '@/theme/tokens';
 
@@ -17,15 +16,17 @@ function CriterionTile({ label, value, limit, isPassed }: CriterionSummary): Rea
   return (
     <Tile accessible aria-label={[label, value, limit, verdict].join(', ')} style={styles.row}>
       <Icon name={isPassed ? 'pass' : 'fail'} size={20} color={isPassed ? colors.success : colors.error} />
-      <View style={styles.texts}>
-        <Text>{label}</Text>
-        <Text variant="meta" color="onSurfaceVariant">
-          {limit}
+      <View style={styles.criterion}>
+        <View style={styles.texts}>
+          <Text>{label}</Text>
+          <Text variant="meta" color="onSurfaceVariant">
+            {limit}
+          </Text>
+        </View>
+        <Text variant="subtitle" color={isPassed ? 'onSurface' : 'error'} isTabular>
+          {value}
         </Text>
       </View>
-      <Text variant="subtitle" color={isPassed ? 'onSurface' : 'error'} isTabular>
-        {value}
-      </Text>
     </Tile>
   );
 }
@@ -34,15 +35,16 @@ function CriterionTile({ label, value, limit, isPassed }: CriterionSummary): Rea
 export function StandardGroup({ standard }: { standard: StandardSummary }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const verdictColor = standard.isPassed ? 'success' : 'error';
   return (
     <Group footer={standard.note ?? undefined}>
       <Tile accessible role="heading" style={styles.row}>
         <Text variant="title" style={styles.texts}>
           {standard.title}
         </Text>
-        <View style={[styles.verdict, { backgroundColor: applyOpacity(colors[verdictColor], 0.12) }]}>
-          <Text variant="label" color={verdictColor}>
+        <View
+          style={[styles.verdict, { backgroundColor: standard.isPassed ? colors.success : colors.error }]}
+        >
+          <Text variant="label" color="surface">
             {t(standard.isPassed ? 'delivery.pass' : 'delivery.fail')}
           </Text>
         </View>
@@ -55,7 +57,9 @@ export function StandardGroup({ standard }: { standard: StandardSummary }): Reac
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.md },
+  // The value moves below the texts when both do not fit.
+  criterion: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+  texts: { flexGrow: 1, flexShrink: 1 },
   verdict: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs, borderRadius: RADII.full },
 });

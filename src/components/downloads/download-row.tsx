@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useWork, useWorkProgress } from '@/components/library/use-work';
 import { joinFacts, useWorkLabels } from '@/components/library/use-work-labels';
 import { WorkRow } from '@/components/library/work-row';
+import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { describeError } from '@/i18n/describe-error';
@@ -22,6 +23,13 @@ interface DownloadRowProps {
   onOpenMenu(): void;
   /** Asks before a finished download is removed. */
   onRemove(work: Work): void;
+}
+
+interface DownloadButtonProps {
+  work: Work;
+  /** From 0 to 1. */
+  progress: number;
+  onRemove(): void;
 }
 
 function useDetail(work: Work, progress: number): string {
@@ -43,89 +51,86 @@ function useDetail(work: Work, progress: number): string {
 }
 
 /** Below the row, where a long sentence has the full width. */
-function FailureNote({ workId }: { workId: string }): ReactElement {
+function FailureNote({ work: { id, title } }: { work: Work }): ReactElement {
   const { t } = useTranslation();
-  const error = useStore(useRuntime().downloads.store, (state) => state.errorsByWorkId[workId]);
+  const { downloads } = useRuntime();
+  const error = useStore(downloads.store, (state) => state.errorsByWorkId[id]);
   return (
-    <Text role="alert" variant="meta" color="error" style={styles.failure}>
-      {!error || error.code === 'offline' ? t('downloads.interrupted') : describeError(t, error)}
-    </Text>
+    <View style={styles.failure}>
+      <Text role="alert" variant="meta" color="error" style={styles.failureText}>
+        {!error || error.code === 'offline' ? t('downloads.interrupted') : describeError(t, error)}
+      </Text>
+      <Button
+        label={t('common.retry')}
+        aria-label={t('downloads.retry', { title })}
+        icon="retry"
+        variant="tonal"
+        size="small"
+        onPress={() => downloads.start(id)}
+      />
+    </View>
   );
 }
 
-function LoadedRow({
-  work,
-  onPress,
-  onOpenMenu,
-  onRemove,
-}: Omit<DownloadRowProps, 'workId'> & { work: Work }): ReactElement {
+/** Starts, cancels or removes the download, whichever its state allows. */
+function DownloadButton({ work, progress, onRemove }: DownloadButtonProps): ReactElement {
   const { t } = useTranslation();
   const { downloads } = useRuntime();
   const { id, title, downloadState } = work;
-  const { downloadProgress } = useWorkProgress(id);
-  const detail = useDetail(work, downloadProgress);
-  const start = (): void => downloads.start(id);
-  return (
-    <WorkRow
-      workId={id}
-      detail={detail}
-      onPress={onPress}
-      onLongPress={onOpenMenu}
-      trailing={
-        <View style={styles.actions}>
-          {downloadState === 'none' && (
-            <IconButton
-              icon="download"
-              variant="tonal"
-              label={t('downloads.start', { title })}
-              onPress={start}
-            />
-          )}
-          {downloadState === 'failed' && (
-            <IconButton
-              icon="retry"
-              variant="tonal"
-              label={t('downloads.retry', { title })}
-              onPress={start}
-            />
-          )}
-          {(downloadState === 'downloading' || downloadState === 'failed') && (
-            <View>
-              {downloadState === 'downloading' && <ProgressRing progress={downloadProgress} />}
-              <IconButton
-                icon="close"
-                iconSize={18}
-                label={t('downloads.cancel', { title })}
-                onPress={() => downloads.clear(id)}
-              />
-            </View>
-          )}
-          {downloadState === 'done' && (
-            <IconButton
-              icon="remove"
-              label={t('downloads.remove', { title })}
-              onPress={() => onRemove(work)}
-            />
-          )}
-        </View>
-      }
-    />
-  );
-}
-
-/** A streamed work, with the state of its download and the buttons for the next step. */
-export function DownloadRow({ workId, ...props }: DownloadRowProps): ReactElement | null {
-  const work = useWork(workId);
-  if (!work) return null;
+  if (downloadState === 'none') {
+    const label = t('downloads.start', { title });
+    return <IconButton icon="download" variant="tonal" label={label} onPress={() => downloads.start(id)} />;
+  }
+  if (downloadState === 'done') {
+    return <IconButton icon="remove" label={t('downloads.remove', { title })} onPress={onRemove} />;
+  }
   return (
     <>
-      <LoadedRow work={work} {...props} />
-      {work.downloadState === 'failed' && <FailureNote workId={workId} />}
+      {downloadState === 'downloading' && <ProgressRing progress={progress} />}
+      <IconButton
+        icon="close"
+        iconSize={18}
+        label={t('downloads.cancel', { title })}
+        onPress={() => downloads.clear(id)}
+      />
     </>
   );
 }
 
+function LoadedRow({ work, onRemove, ...props }: DownloadRowProps & { work: Work }): ReactElement {
+  const { downloadProgress } = useWorkProgress(work.id);
+  const detail = useDetail(work, downloadProgress);
+  return (
+    <>
+      <WorkRow
+        {...props}
+        detail={detail}
+        trailing={
+          <View style={styles.button}>
+            <DownloadButton work={work} progress={downloadProgress} onRemove={() => onRemove(work)} />
+          </View>
+        }
+      />
+      {work.downloadState === 'failed' && <FailureNote work={work} />}
+    </>
+  );
+}
+
+/** A streamed work, with the state of its download and the button for the next step. */
+export function DownloadRow(props: DownloadRowProps): ReactElement | null {
+  const work = useWork(props.workId);
+  return work && <LoadedRow {...props} work={work} />;
+}
+
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', paddingEnd: SPACING.sm },
-  failure: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  button: { marginEnd: SPACING.sm },
+  failure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingStart: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
+  failureText: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });

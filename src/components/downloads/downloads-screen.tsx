@@ -15,9 +15,9 @@ import { useFormatters } from '@/i18n/use-formatters';
 import type { DownloadState } from '@/library/work';
 import { useRuntime } from '@/runtime/runtime-context';
 
-import { SectionList } from './section-list';
 import { useDownloadRows } from './use-download-rows';
 import { isDownloadEvent, useStorageUsage } from './use-storage-usage';
+import { WorkSectionList } from './work-section-list';
 
 function DownloadsHeader(): ReactElement {
   const { t } = useTranslation();
@@ -78,7 +78,7 @@ export function DownloadsScreen(): ReactElement {
         <IconButton icon="address" variant="surface" label={t('address.title')} onPress={openAddress} />
       }
     >
-      <SectionList
+      <WorkSectionList
         header={<DownloadsHeader />}
         sections={[
           createSection(t('downloads.unfinished'), listIds('downloading')),

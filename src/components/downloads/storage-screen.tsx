@@ -14,10 +14,10 @@ import type { Work } from '@/library/work';
 import { useRuntime } from '@/runtime/runtime-context';
 
 import { ImportRow } from './import-row';
-import { SectionList } from './section-list';
 import { UsageSummary } from './usage-summary';
 import { useDownloadRows } from './use-download-rows';
 import { useStorageUsage } from './use-storage-usage';
+import { WorkSectionList } from './work-section-list';
 
 export function StorageScreen(): ReactElement {
   const { t } = useTranslation();
@@ -64,7 +64,7 @@ export function StorageScreen(): ReactElement {
 
   return (
     <Screen title={t('storage.title')}>
-      <SectionList
+      <WorkSectionList
         header={header}
         emptyState={
           <StateMessage icon="storage" title={t('library.emptyTitle')} message={t('storage.emptyMessage')}>

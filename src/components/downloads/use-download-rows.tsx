@@ -1,14 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePlayWorks } from '@/components/library/use-play-works';
 import { WorkMenu } from '@/components/library/work-menu';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import type { Work } from '@/library/work';
-import { useRuntime } from '@/runtime/runtime-context';
 
 import { DownloadRow } from './download-row';
-import type { WorkSection } from './section-list';
+import { RemoveDownloadSheet } from './remove-download-sheet';
+import type { WorkSection } from './work-section-list';
 
 interface DownloadRows {
   /** A press on a row plays its section from there. */
@@ -18,8 +16,6 @@ interface DownloadRows {
 }
 
 export function useDownloadRows(): DownloadRows {
-  const { t } = useTranslation();
-  const { downloads } = useRuntime();
   const { playFrom } = usePlayWorks();
   const [menuWorkId, setMenuWorkId] = useState<string | null>(null);
   const [workToRemove, setWorkToRemove] = useState<Work | null>(null);
@@ -39,17 +35,7 @@ export function useDownloadRows(): DownloadRows {
     sheets: (
       <>
         <WorkMenu workId={menuWorkId} onClose={() => setMenuWorkId(null)} />
-        {workToRemove && (
-          <ConfirmSheet
-            isOpen
-            isDestructive
-            title={t('downloads.removeTitle')}
-            message={t('downloads.removeMessage', { title: workToRemove.title })}
-            confirmLabel={t('common.remove')}
-            onConfirm={() => downloads.clear(workToRemove.id)}
-            onClose={() => setWorkToRemove(null)}
-          />
-        )}
+        {workToRemove && <RemoveDownloadSheet work={workToRemove} onClose={() => setWorkToRemove(null)} />}
       </>
     ),
   };

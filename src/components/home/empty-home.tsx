@@ -32,7 +32,7 @@ export function EmptyHome(): ReactElement {
         <View style={layout.illustration}>
           <RoomIllustration style={styles.room} />
         </View>
-        <View style={layout.invitation}>
+        <View style={layout.prompt}>
           <Text role="heading" variant="display" isCentered>
             {t('home.addWork')}
           </Text>
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   message: { marginTop: SPACING.sm, marginBottom: SPACING.lg },
 });
 
-// The illustration takes the room that the text and the buttons leave.
+// The illustration takes the space that the text and the buttons leave.
 const portraitStyles = StyleSheet.create({
   body: {
     flexGrow: 1,
@@ -64,7 +64,7 @@ const portraitStyles = StyleSheet.create({
     alignSelf: 'center',
   },
   illustration: { flexGrow: 1, minHeight: 160, maxHeight: 330 },
-  invitation: { paddingHorizontal: SPACING.xs },
+  prompt: { paddingHorizontal: SPACING.xs },
 });
 
 const landscapeStyles = StyleSheet.create({
@@ -76,5 +76,5 @@ const landscapeStyles = StyleSheet.create({
     gap: SPACING.xxl,
   },
   illustration: { flex: 1, maxWidth: 520, aspectRatio: 1.25 },
-  invitation: { flex: 1, maxWidth: 380 },
+  prompt: { flex: 1, maxWidth: 380 },
 });

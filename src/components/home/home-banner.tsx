@@ -68,24 +68,33 @@ function BannerContent({ work }: { work: Work }): ReactElement {
   const { isWide } = useWindowLayout();
   const headerHeight = useHeaderHeight();
   const gutter = usePageGutter();
-  const fade = (opacity: number): string => applyOpacity(colors.surface, opacity);
+  const getScrimColor = (opacity: number): string => applyOpacity(colors.surface, opacity);
   const textOpacity = isWide ? 0.45 : 0.6;
 
   return (
     <>
       <BannerArtwork work={work} />
       <LinearGradient
-        colors={[fade(HEADER_SCRIM_OPACITY), fade(0.85 * HEADER_SCRIM_OPACITY), fade(0)]}
+        colors={[
+          getScrimColor(HEADER_SCRIM_OPACITY),
+          getScrimColor(0.85 * HEADER_SCRIM_OPACITY),
+          getScrimColor(0),
+        ]}
         locations={[0, 0.6, 1]}
         style={[styles.headerScrim, { height: headerHeight + SPACING.xxl }]}
       />
       <View style={[styles.details, gutter, { marginTop: headerHeight + SPACING.xl }]}>
         <LinearGradient
-          colors={[fade(0), fade(0.12 * textOpacity), fade(0.5 * textOpacity), fade(textOpacity)]}
+          colors={[
+            getScrimColor(0),
+            getScrimColor(0.12 * textOpacity),
+            getScrimColor(0.5 * textOpacity),
+            getScrimColor(textOpacity),
+          ]}
           style={styles.fadeAbove}
         />
         <LinearGradient
-          colors={[fade(textOpacity), fade(0.5 + textOpacity / 2), fade(1)]}
+          colors={[getScrimColor(textOpacity), getScrimColor(0.5 + textOpacity / 2), getScrimColor(1)]}
           locations={[0, 0.4, 0.94]}
           style={StyleSheet.absoluteFill}
         />

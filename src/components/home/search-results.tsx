@@ -2,9 +2,10 @@ import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { ListHeading } from '@/components/library/list-heading';
 import { NoSearchResults } from '@/components/library/no-search-results';
 import { useWorkIds } from '@/components/library/use-library-query';
-import { ListHeading, WorkList } from '@/components/library/work-list';
+import { WorkList } from '@/components/library/work-list';
 import { useBottomClearance } from '@/components/ui/screen';
 
 export function SearchResults({

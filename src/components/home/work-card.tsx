@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { ArtworkBadge } from '@/components/library/artwork-badge';
 import { MenuButton } from '@/components/library/menu-button';
-import { useWork } from '@/components/library/use-work';
+import { useIsCurrentWork, useWork } from '@/components/library/use-work';
 import { useWorkLabels } from '@/components/library/use-work-labels';
 import { WorkArtwork } from '@/components/library/work-artwork';
-import { useIsCurrentWork } from '@/components/library/work-row';
 import { PressableSurface } from '@/components/ui/pressable-surface';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/i18n/use-formatters';

@@ -13,14 +13,14 @@ export function AddWorkActions(): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.actions}>
-      {useAddWorkActions().map(({ name, icon, run }) => (
+      {useAddWorkActions().map(({ name, icon, onPress }) => (
         <Button
           key={name}
           label={t(`import.${name}`)}
           icon={icon}
           variant={VARIANTS[name]}
           size={name === 'hearDemo' ? 'medium' : 'large'}
-          onPress={run}
+          onPress={onPress}
         />
       ))}
     </View>

@@ -11,7 +11,7 @@ export function AddWorkSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): 
   const actions = useAddWorkActions();
   return (
     <Sheet isOpen={isOpen} title={t('import.addWork')} onClose={onClose}>
-      {actions.map(({ name, icon, run }) => (
+      {actions.map(({ name, icon, onPress }) => (
         <Row
           key={name}
           variant="menu"
@@ -20,7 +20,7 @@ export function AddWorkSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): 
           subtitle={t(`import.${name}Hint`)}
           onPress={() => {
             onClose();
-            run();
+            onPress();
           }}
         />
       ))}

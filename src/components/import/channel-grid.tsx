@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useControlColors } from '@/components/ui/control-colors';
+import { LeftToRightView } from '@/components/ui/layout-direction';
 import { PressableSurface } from '@/components/ui/pressable-surface';
 import { Text } from '@/components/ui/text';
 import { swapLabels } from '@/formats/channels/channel-orders';
@@ -63,7 +64,7 @@ export function ChannelGrid({
       <Text variant="label" color="primary" style={styles.caption}>
         {t('format.channels')}
       </Text>
-      <View style={styles.grid}>
+      <LeftToRightView style={styles.grid}>
         {labels.map((label, index) => (
           <ChannelCell
             key={index}
@@ -73,7 +74,7 @@ export function ChannelGrid({
             onPress={() => pressChannel(index)}
           />
         ))}
-      </View>
+      </LeftToRightView>
       <Text variant="meta" color="onSurfaceVariant" style={styles.caption}>
         {t('format.swapHint')}
       </Text>

@@ -23,9 +23,7 @@ function FailureTile({ fileName, error }: ImportFailure): ReactElement {
     <Tile accessible style={[styles.tile, { backgroundColor: colors.surfaceContainerHigh }]}>
       <Icon name="error" color={colors.error} />
       <View style={styles.texts}>
-        <Text variant="subtitle" numberOfLines={2}>
-          {fileName}
-        </Text>
+        <Text variant="subtitle">{fileName}</Text>
         <Text color="onSurfaceVariant">{describeError(t, error)}</Text>
       </View>
     </Tile>

@@ -59,7 +59,11 @@ export function ImportProgressCard({
           </View>
           <Button label={t('common.cancel')} variant="text" size="small" onPress={onCancel} />
         </View>
-        <ProgressBar progress={getOverallFraction(progress)} label={title} style={styles.bar} />
+        <ProgressBar
+          progress={getOverallFraction(progress)}
+          label={title}
+          style={[styles.bar, { backgroundColor: colors.outlineVariant }]}
+        />
       </Animated.View>
     </View>
   );

@@ -6,15 +6,15 @@ import { useRuntime } from '@/runtime/runtime-context';
 interface AddWorkAction {
   name: 'importFile' | 'openAddress' | 'hearDemo';
   icon: IconName;
-  run(): void;
+  onPress(): void;
 }
 
 export function useAddWorkActions(): AddWorkAction[] {
   const { importer } = useRuntime();
   const router = useRouter();
   return [
-    { name: 'importFile', icon: 'folder', run: () => void importer.pickFiles() },
-    { name: 'openAddress', icon: 'address', run: () => router.push('/open-address') },
-    { name: 'hearDemo', icon: 'headphones', run: () => void importer.openDemo() },
+    { name: 'importFile', icon: 'folder', onPress: () => void importer.pickFiles() },
+    { name: 'openAddress', icon: 'address', onPress: () => router.push('/open-address') },
+    { name: 'hearDemo', icon: 'headphones', onPress: () => void importer.openDemo() },
   ];
 }

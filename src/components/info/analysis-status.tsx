@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useWork, useWorkProgress } from '@/components/library/use-work';
 import { Button } from '@/components/ui/button';
 import { Group, Tile } from '@/components/ui/group';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { describeError } from '@/i18n/describe-error';
 import { useFormatters } from '@/i18n/use-formatters';
@@ -15,21 +15,51 @@ import { SPACING } from '@/theme/tokens';
 
 import { useAnalysisProgress, useMeasurementState } from './use-measurement';
 
-function ProgressTile({ workId }: { workId: string }): ReactElement {
-  const { t } = useTranslation();
+function ProgressTile({ label, progress }: { label: string; progress: number }): ReactElement {
   const { formatPercent } = useFormatters();
-  const progress = useAnalysisProgress(workId) ?? 0;
   return (
     <Tile style={styles.tile}>
       <View style={styles.heading}>
         <Text variant="subtitle" style={styles.title}>
-          {t('loudness.measuring')}
+          {label}
         </Text>
         <Text color="onSurfaceVariant" isTabular>
           {formatPercent(progress)}
         </Text>
       </View>
-      <ProgressBar progress={progress} label={t('loudness.measuring')} />
+      <ProgressBar progress={progress} label={label} />
+    </Tile>
+  );
+}
+
+function AnalysisProgressTile({ workId }: { workId: string }): ReactElement {
+  const { t } = useTranslation();
+  return <ProgressTile label={t('loudness.measuring')} progress={useAnalysisProgress(workId) ?? 0} />;
+}
+
+/** A stream is measured after its download, which this tile starts and follows. */
+function DownloadTile({ workId }: { workId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { downloads } = useRuntime();
+  const downloadState = useWork(workId)?.downloadState;
+  const { downloadProgress } = useWorkProgress(workId);
+  if (downloadState === 'downloading') {
+    return <ProgressTile label={t('downloads.unfinished')} progress={downloadProgress} />;
+  }
+  const isFailed = downloadState === 'failed';
+  return (
+    <Tile style={styles.tile}>
+      <Text variant="subtitle" color={isFailed ? 'error' : 'onSurface'}>
+        {t(isFailed ? 'downloads.failed' : 'loudness.needsDownload')}
+      </Text>
+      <Button
+        label={t(isFailed ? 'library.menu.retryDownload' : 'library.menu.download')}
+        icon={isFailed ? 'retry' : 'download'}
+        variant="tonal"
+        size="small"
+        onPress={() => downloads.start(workId)}
+        style={styles.button}
+      />
     </Tile>
   );
 }
@@ -66,9 +96,9 @@ export function AnalysisStatus({ work }: { work: Work }): ReactElement | null {
   return (
     <Group>
       {work.localPath === null ? (
-        <Row icon="download" title={t('loudness.needsDownload')} />
+        <DownloadTile workId={work.id} />
       ) : (
-        <ProgressTile workId={work.id} />
+        <AnalysisProgressTile workId={work.id} />
       )}
     </Group>
   );

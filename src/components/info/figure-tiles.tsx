@@ -9,6 +9,9 @@ import { useFormatters } from '@/i18n/use-formatters';
 import { formatLevelNumber, type Figure } from '@/loudness/figures';
 import { RADII, SPACING } from '@/theme/tokens';
 
+/** Up to this scale, a figure and its unit share one line of a half-width tile. */
+const MAX_READING_FONT_SCALE = 1.3;
+
 export function FigureTiles({ figures }: { figures: readonly Figure[] }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
@@ -20,10 +23,10 @@ export function FigureTiles({ figures }: { figures: readonly Figure[] }): ReactE
             {t(`loudness.figures.${name}`)}
           </Text>
           <LeftToRightView style={styles.reading}>
-            <Text variant="display" maxFontSizeMultiplier={1.4}>
+            <Text variant="display" maxFontSizeMultiplier={MAX_READING_FONT_SCALE}>
               {formatLevelNumber(formatters, value, unit)}
             </Text>
-            <Text variant="meta" color="onSurfaceVariant">
+            <Text variant="meta" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_READING_FONT_SCALE}>
               {unit}
             </Text>
           </LeftToRightView>

@@ -1,8 +1,10 @@
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Group, ValueTile } from '@/components/ui/group';
+import { LinkRow } from '@/components/ui/row';
 import { useFormatters } from '@/i18n/use-formatters';
 import { useRuntime } from '@/runtime/runtime-context';
 import { useSetting } from '@/settings/use-setting';
@@ -14,6 +16,7 @@ export function OutputGroup(): ReactElement {
   const { t } = useTranslation();
   const { formatByteCount, formatNumber } = useFormatters();
   const { services, output, playback } = useRuntime();
+  const router = useRouter();
   const { spatialRenderer } = services;
   const { route, isHeadphones } = useStore(output.store);
   const latencyMs: number | undefined = useSetting('latencyMsByOutput')[route.id];
@@ -34,18 +37,22 @@ export function OutputGroup(): ReactElement {
         })}
       />
       <ValueTile
-        label={t('info.latency')}
-        value={
-          latencyMs === undefined
-            ? t('info.latencyUnmeasured')
-            : t('units.milliseconds', { value: formatNumber(latencyMs) })
-        }
-      />
-      <ValueTile
         label={t(receivedByteCount === null ? 'info.audioRead' : 'info.audioReceived')}
         value={formatByteCount(receivedByteCount ?? readByteCount)}
       />
       <ValueTile label={t('info.dropouts')} value={formatNumber(underrunCount)} />
+      {latencyMs === undefined ? (
+        <LinkRow
+          title={t('info.latency')}
+          subtitle={t('info.latencyUnmeasured')}
+          onPress={() => router.push('/latency')}
+        />
+      ) : (
+        <ValueTile
+          label={t('info.latency')}
+          value={t('units.milliseconds', { value: formatNumber(latencyMs) })}
+        />
+      )}
     </Group>
   );
 }

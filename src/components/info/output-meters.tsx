@@ -19,6 +19,7 @@ import { usePolledNumber } from './use-polled-number';
 
 const CHANNEL_DIRECTIONS = ['left', 'right'] as const;
 const HOLD_MARK_WIDTH = 2;
+const INITIAL_WIDTH = 14;
 const READOUT_WIDTH = 36;
 
 function OutputMeter({ meters, channelIndex }: { meters: Meters; channelIndex: number }): ReactElement {
@@ -44,7 +45,7 @@ function OutputMeter({ meters, channelIndex }: { meters: Meters; channelIndex: n
 
   return (
     <View accessible testID={`output-meter-${CHANNEL_DIRECTIONS[channelIndex]}`} style={styles.meter}>
-      <Text variant="meta" color="onSurfaceVariant" style={{ minWidth: SPACING.md * fontScale }}>
+      <Text variant="meta" color="onSurfaceVariant" style={{ minWidth: INITIAL_WIDTH * fontScale }}>
         {t(`energy.initials.${CHANNEL_DIRECTIONS[channelIndex]}`)}
       </Text>
       <View onLayout={onLayout} style={[styles.track, { backgroundColor: colors.surfaceContainerHighest }]}>

@@ -19,10 +19,12 @@ interface DownloadMenuRowProps {
   work: Work;
   /** Closes the menu and runs the action. */
   onSelect(action: () => void): void;
+  /** Asks before a finished download is removed. */
+  onRemove(): void;
 }
 
 /** The menu row for the next step of a streamed work's download. */
-export function DownloadMenuRow({ work, onSelect }: DownloadMenuRowProps): ReactElement {
+export function DownloadMenuRow({ work, onSelect, onRemove }: DownloadMenuRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const { downloads, notices } = useRuntime();
@@ -30,8 +32,7 @@ export function DownloadMenuRow({ work, onSelect }: DownloadMenuRowProps): React
   const { icon, labelKey } = ROWS_BY_STATE[work.downloadState];
 
   function toggleDownload(): void {
-    if (work.downloadState === 'downloading' || work.downloadState === 'done')
-      return downloads.clear(work.id);
+    if (work.downloadState === 'downloading') return downloads.clear(work.id);
     downloads.start(work.id);
     notices.show({ text: t('library.menu.downloadStarted', { title: work.title }) });
   }
@@ -42,7 +43,7 @@ export function DownloadMenuRow({ work, onSelect }: DownloadMenuRowProps): React
       icon={icon}
       title={t(labelKey)}
       subtitle={work.downloadState === 'downloading' ? formatPercent(downloadProgress) : undefined}
-      onPress={() => onSelect(toggleDownload)}
+      onPress={work.downloadState === 'done' ? onRemove : () => onSelect(toggleDownload)}
     />
   );
 }

@@ -67,7 +67,7 @@ export function FullListScreen({ row }: { row: LibraryRow }): ReactElement {
   }
 
   const actions = (
-    <View style={styles.actions}>
+    <>
       <IconButton
         icon="shuffle"
         variant="surface"
@@ -80,7 +80,7 @@ export function FullListScreen({ row }: { row: LibraryRow }): ReactElement {
         label={t('library.play')}
         onPress={() => playFrom(getListedWorkIds(items), 0)}
       />
-    </View>
+    </>
   );
   const sortLabel = t(SORT_LABEL_KEYS[sort]);
   const options = (
@@ -117,6 +117,5 @@ export function FullListScreen({ row }: { row: LibraryRow }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACING.sm },
   options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, paddingBottom: SPACING.sm },
 });

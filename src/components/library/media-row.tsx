@@ -6,8 +6,11 @@ import { Text } from '@/components/ui/text';
 import { useTheme } from '@/theme/theme-provider';
 import type { ColorRole } from '@/theme/color-schemes';
 import { RADII, SPACING } from '@/theme/tokens';
+import { useWindowLayout } from '@/theme/use-window-layout';
 
 const INSET = 6;
+/** Above this font scale, one line holds too little of a title to tell works apart. */
+const MAX_ONE_LINE_FONT_SCALE = 1.3;
 
 export const ROW_ARTWORK_STYLE = {
   width: 60,
@@ -38,17 +41,19 @@ export function MediaRow({
   ...props
 }: MediaRowProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowLayout();
+  const titleLineCount = fontScale > MAX_ONE_LINE_FONT_SCALE ? 2 : 1;
   const lines = details.filter(Boolean);
   return (
     <View style={[styles.tile, { backgroundColor: colors.surfaceContainer }]}>
       <PressableSurface aria-label={[title, ...lines].join(', ')} {...props} style={styles.target}>
         {artwork}
         <View style={styles.texts}>
-          <Text variant="title" color={titleColor} numberOfLines={1}>
+          <Text variant="title" color={titleColor} numberOfLines={titleLineCount}>
             {title}
           </Text>
           {lines.map((line, index) => (
-            <Text key={index} variant="meta" color="onSurfaceVariant" numberOfLines={2}>
+            <Text key={index} variant="meta" color="onSurfaceVariant" numberOfLines={titleLineCount + 1}>
               {line}
             </Text>
           ))}

@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'rea
 import { useControlColors, type ControlVariant } from '@/components/ui/control-colors';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
+import { useDirection } from '@/components/ui/layout-direction';
 import { useTheme } from '@/theme/theme-provider';
 import { RADII, SPACING } from '@/theme/tokens';
 
@@ -19,6 +20,8 @@ export function SearchField({ value, onChange, variant = 'surface', style }: Sea
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { background, content } = useControlColors(variant);
+  // Unlike a Text, a TextInput is aligned by its content and not by the layout direction.
+  const textAlign = useDirection() === 'rtl' ? 'right' : 'left';
   return (
     <View style={[styles.field, value === '' && styles.emptyField, { backgroundColor: background }, style]}>
       <Icon name="search" size={22} color={content} />
@@ -34,7 +37,7 @@ export function SearchField({ value, onChange, variant = 'surface', style }: Sea
         autoCorrect={false}
         enterKeyHint="search"
         maxFontSizeMultiplier={1.4}
-        style={[styles.input, { color: content }]}
+        style={[styles.input, { color: content, textAlign }]}
       />
       {value !== '' && (
         <IconButton

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { useStore } from 'zustand';
 
 import { isAffectedBy, isProgressOnly, PROGRESS_FIELDS } from '@/library/library-events';
 import type { Work } from '@/library/work';
@@ -26,4 +27,8 @@ export function useWorkProgress(workId: string): WorkProgress {
     }, [library, workId]),
     useCallback((event) => event.workId === workId && isAffectedBy(event, PROGRESS_FIELDS), [workId]),
   );
+}
+
+export function useIsCurrentWork(workId: string): boolean {
+  return useStore(useRuntime().playback.store, (state) => state.work?.id === workId);
 }

@@ -1,11 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useBottomClearance, useColumnPadding } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
-import { SPACING } from '@/theme/tokens';
 
+import { ListHeading } from './list-heading';
 import { usePlayWorks } from './use-play-works';
 import { WorkMenu } from './work-menu';
 import { WorkRow } from './work-row';
@@ -66,13 +65,3 @@ export function WorkList({ items, isVideoLayout, header }: WorkListProps): React
     </>
   );
 }
-
-export function ListHeading({ text }: { text: string }): ReactElement {
-  return (
-    <Text role="heading" variant="label" color="primary" numberOfLines={1} style={styles.heading}>
-      {text}
-    </Text>
-  );
-}
-
-const styles = StyleSheet.create({ heading: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm } });

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RemoveDownloadSheet } from '@/components/downloads/remove-download-sheet';
 import { OtherDeviceSheet } from '@/components/output/other-device-sheet';
 import { AddToPlaylistSheet } from '@/components/playlists/add-to-playlist-sheet';
 import { Row } from '@/components/ui/row';
@@ -11,15 +12,15 @@ import { useRuntime } from '@/runtime/runtime-context';
 
 import { DeleteWorkSheet } from './delete-work-sheet';
 import { DownloadMenuRow } from './download-menu-row';
+import { MediaHeader } from './media-header';
 import { ROW_ARTWORK_STYLE } from './media-row';
-import { MenuHeader } from './menu-header';
 import { useRunAction } from './use-run-action';
 import { useWork } from './use-work';
 import { joinFacts, useWorkLabels } from './use-work-labels';
 import { WorkArtwork } from './work-artwork';
 
 /** A sheet that a menu row opens in place of the menu. */
-type NextSheet = 'addToPlaylist' | 'otherDevice' | 'delete';
+type NextSheet = 'addToPlaylist' | 'removeDownload' | 'otherDevice' | 'delete';
 
 interface MenuContentProps {
   work: Work;
@@ -42,7 +43,7 @@ function MenuContent({ work, children, onSelect, onOpenSheet }: MenuContentProps
 
   return (
     <>
-      <MenuHeader
+      <MediaHeader
         artwork={<WorkArtwork work={work} style={ROW_ARTWORK_STYLE} />}
         title={work.title}
         detail={joinFacts(getArtistLabel(work), getLocationLabel(work), formatByteCount(work.byteCount))}
@@ -66,7 +67,9 @@ function MenuContent({ work, children, onSelect, onOpenSheet }: MenuContentProps
         title={t('library.menu.playNext')}
         onPress={() => onSelect(playNext)}
       />
-      {work.source === 'stream' && <DownloadMenuRow work={work} onSelect={onSelect} />}
+      {work.source === 'stream' && (
+        <DownloadMenuRow work={work} onSelect={onSelect} onRemove={() => onOpenSheet('removeDownload')} />
+      )}
       <Row
         variant="menu"
         icon="share"
@@ -123,6 +126,7 @@ export function WorkMenu({ workId, children, onClose }: WorkMenuProps): ReactEle
         </Sheet>
       )}
       {next?.sheet === 'addToPlaylist' && <AddToPlaylistSheet work={next.work} onClose={closeNext} />}
+      {next?.sheet === 'removeDownload' && <RemoveDownloadSheet work={next.work} onClose={closeNext} />}
       <OtherDeviceSheet isOpen={next?.sheet === 'otherDevice'} onClose={closeNext} />
       {next?.sheet === 'delete' && <DeleteWorkSheet work={next.work} onClose={closeNext} />}
     </>

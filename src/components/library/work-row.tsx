@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import { useVideoFormat } from '@/components/video/use-video-format';
 import { useFormatters } from '@/i18n/use-formatters';
 import type { Work } from '@/library/work';
-import { useRuntime } from '@/runtime/runtime-context';
 
 import { ArtworkBadge } from './artwork-badge';
 import { MediaRow, ROW_ARTWORK_STYLE, type MediaRowProps } from './media-row';
 import { MenuButton } from './menu-button';
-import { useWork } from './use-work';
+import { useIsCurrentWork, useWork } from './use-work';
 import { joinFacts, useWorkLabels } from './use-work-labels';
 import { WorkArtwork } from './work-artwork';
 
@@ -25,10 +23,6 @@ interface WorkRowProps extends Omit<MediaRowProps, 'artwork' | 'title' | 'detail
   onOpenMenu?(): void;
 }
 
-export function useIsCurrentWork(workId: string): boolean {
-  return useStore(useRuntime().playback.store, (state) => state.work?.id === workId);
-}
-
 function VideoRow({
   work,
   ...props
@@ -37,10 +31,9 @@ function VideoRow({
   const { formatDuration } = useFormatters();
   const { getArtistLabel, getFormatLabel } = useWorkLabels();
   const format = useVideoFormat(work.id) ?? getFormatLabel(work);
-  const details = [
-    getArtistLabel(work),
-    joinFacts(format, t('library.playCount', { count: work.playCount })),
-  ];
+  // No-break spaces make a narrow row wrap before the play count instead of inside it.
+  const playCount = t('library.playCount', { count: work.playCount }).replaceAll(' ', '\u00a0');
+  const details = [getArtistLabel(work), joinFacts(format, playCount)];
   const duration = formatDuration(work.durationMs);
   return (
     <MediaRow

@@ -23,13 +23,14 @@ export function ConflictSheet(): ReactElement | null {
   if (!conflict || !existing) return null;
 
   const { items, fileHash } = conflict.incoming;
-  const answer = (choice: ConflictChoice): void => runAction(() => playlists.resolveConflict(choice));
+  const resolveConflict = (choice: ConflictChoice): void =>
+    runAction(() => playlists.resolveConflict(choice));
   return (
     <Sheet
       isOpen
       title={t('playlists.conflict.title', { name: existing.name })}
       message={t('playlists.conflict.message')}
-      onClose={() => answer('cancel')}
+      onClose={() => resolveConflict('cancel')}
     >
       <View style={styles.comparison}>
         <Group footer={fileHash === existing.fileHash ? t('playlists.conflict.sameFile') : undefined}>
@@ -44,14 +45,18 @@ export function ConflictSheet(): ReactElement | null {
         </Group>
       </View>
       <SheetActions>
-        <Button icon="copy" label={t('playlists.conflict.keepBoth')} onPress={() => answer('keepBoth')} />
+        <Button
+          icon="copy"
+          label={t('playlists.conflict.keepBoth')}
+          onPress={() => resolveConflict('keepBoth')}
+        />
         <Button
           icon="replace"
           variant="tonal"
           label={t('playlists.conflict.replace')}
-          onPress={() => answer('replace')}
+          onPress={() => resolveConflict('replace')}
         />
-        <Button variant="surface" label={t('common.cancel')} onPress={() => answer('cancel')} />
+        <Button variant="surface" label={t('common.cancel')} onPress={() => resolveConflict('cancel')} />
       </SheetActions>
     </Sheet>
   );

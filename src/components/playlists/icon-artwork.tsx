@@ -12,7 +12,7 @@ interface IconArtworkProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Takes the place of artwork where there is no work to show. */
+/** Replaces the artwork where there is no work to show. */
 export function IconArtwork({
   icon,
   variant = 'tonal',

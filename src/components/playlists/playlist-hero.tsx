@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { usePlayWorks } from '@/components/library/use-play-works';
-import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { getAvailableWorkIds, type PlaylistEntry, type PlaylistSummary } from '@/playlists/playlist';
@@ -30,8 +29,11 @@ export function PlaylistHero({ playlist, entries }: PlaylistHeroProps): ReactEle
           {describePlaylist(playlist)}
         </Text>
         <View style={styles.actions}>
-          <Button
+          <IconButton
             icon="play"
+            variant="filled"
+            size={56}
+            iconSize={28}
             label={t('library.play')}
             disabled={disabled}
             onPress={() => playFrom(getAvailableWorkIds(entries), 0)}
@@ -60,5 +62,5 @@ const styles = StyleSheet.create({
   },
   cover: { width: 124, height: 124, borderRadius: RADII.sheet },
   details: { flex: 1, gap: SPACING.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

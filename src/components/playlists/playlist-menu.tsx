@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MenuHeader } from '@/components/library/menu-header';
+import { MediaHeader } from '@/components/library/media-header';
 import { useRunAction } from '@/components/library/use-run-action';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Row } from '@/components/ui/row';
@@ -52,7 +52,7 @@ export function PlaylistMenu({ playlist, onDeleted, onClose }: PlaylistMenuProps
   }
   return (
     <Sheet isOpen onClose={onClose}>
-      <MenuHeader
+      <MediaHeader
         artwork={<PlaylistCover playlistId={playlist.id} />}
         title={playlist.name}
         detail={describePlaylist(playlist)}

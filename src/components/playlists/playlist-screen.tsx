@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AddWorkSheet } from '@/components/import/add-work-sheet';
 import { useWorkIds } from '@/components/library/use-library-query';
@@ -19,7 +19,6 @@ import {
 import { StateMessage } from '@/components/ui/state-message';
 import { getAvailableWorkIds, type PlaylistSummary } from '@/playlists/playlist';
 import { useRuntime } from '@/runtime/runtime-context';
-import { SPACING } from '@/theme/tokens';
 
 import { AddWorksSheet } from './add-works-sheet';
 import { PlaylistEntryMenu } from './playlist-entry-menu';
@@ -103,7 +102,7 @@ export function PlaylistScreen({ playlistId }: { playlistId: string }): ReactEle
   }
 
   const actions = (
-    <View style={styles.actions}>
+    <>
       {playlist.itemCount > 0 && (
         <IconButton
           icon="add"
@@ -118,7 +117,7 @@ export function PlaylistScreen({ playlistId }: { playlistId: string }): ReactEle
         label={t('library.actionsFor', { title: playlist.name })}
         onPress={() => setOpenSheet('menu')}
       />
-    </View>
+    </>
   );
   return (
     <Screen title={playlist.name} actions={actions}>
@@ -133,6 +132,5 @@ export function PlaylistScreen({ playlistId }: { playlistId: string }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACING.sm },
   list: { flexGrow: 1 },
 });

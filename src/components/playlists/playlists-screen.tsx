@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { MediaRow } from '@/components/library/media-row';
 import { MenuButton } from '@/components/library/menu-button';
@@ -43,10 +43,10 @@ export function PlaylistsScreen(): ReactElement {
     onPress: () => setIsCreating(true),
   } as const;
   const headerActions = (
-    <View style={styles.actions}>
+    <>
       <IconButton {...importAction} variant="surface" />
       <IconButton {...createAction} variant="filled" />
-    </View>
+    </>
   );
 
   return (
@@ -78,6 +78,5 @@ export function PlaylistsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACING.sm },
   list: { flexGrow: 1, paddingTop: SPACING.xs },
 });

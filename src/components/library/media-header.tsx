@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/theme/tokens';
 
-interface MenuHeaderProps {
+interface MediaHeaderProps {
   artwork: ReactNode;
   title: string;
   detail: string;
 }
 
-/** Shows what a context menu acts on. */
-export function MenuHeader({ artwork, title, detail }: MenuHeaderProps): ReactElement {
+/** Shows the work or playlist that a menu or a screen acts on. */
+export function MediaHeader({ artwork, title, detail }: MediaHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       {artwork}

@@ -2,8 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ListHeading } from '@/components/library/list-heading';
 import { useBottomClearance, useColumnPadding } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
 import { SPACING } from '@/theme/tokens';
 
 export interface WorkSection {
@@ -12,7 +12,7 @@ export interface WorkSection {
   renderWork(workId: string): ReactElement;
 }
 
-interface SectionListProps {
+interface WorkSectionListProps {
   /** A section without works is hidden. */
   sections: readonly WorkSection[];
   header: ReactElement;
@@ -20,7 +20,7 @@ interface SectionListProps {
   emptyState?: ReactElement;
 }
 
-export function SectionList({ sections, header, emptyState }: SectionListProps): ReactElement {
+export function WorkSectionList({ sections, header, emptyState }: WorkSectionListProps): ReactElement {
   const columnPadding = useColumnPadding();
   const paddingBottom = useBottomClearance();
   const items = sections.flatMap((section) =>
@@ -37,11 +37,7 @@ export function SectionList({ sections, header, emptyState }: SectionListProps):
       ListEmptyComponent={emptyState}
       renderItem={({ item: { section, workId, index } }) => (
         <View style={columnPadding}>
-          {index === 0 && (
-            <Text role="heading" variant="label" color="primary" style={styles.title}>
-              {section.title}
-            </Text>
-          )}
+          {index === 0 && <ListHeading text={section.title} />}
           {section.renderWork(workId)}
         </View>
       )}
@@ -50,6 +46,5 @@ export function SectionList({ sections, header, emptyState }: SectionListProps):
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
-  title: { paddingHorizontal: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  header: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
 });
