@@ -4,8 +4,8 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { androidIntentFilters, iosFileAssociations } from './config/file-associations';
+import { readUsageDescriptions, translatedPrompts } from './config/permission-prompts';
 import { version } from './package.json';
-import english from './src/i18n/locales/en.json';
 
 /** Each variant has its own identifier, so all three can be installed side by side. */
 const VARIANTS: Record<string, { name: string; identifier: string; scheme: string } | undefined> = {
@@ -19,6 +19,8 @@ const variant = VARIANTS[variantName];
 if (!variant)
   throw new Error(`APP_VARIANT "${variantName}" is not one of ${Object.keys(VARIANTS).join(', ')}`);
 
+const usageDescriptions = readUsageDescriptions('en');
+
 const config: ExpoConfig = {
   name: variant.name,
   slug: 'periphon',
@@ -28,11 +30,12 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
+  locales: translatedPrompts,
   ios: {
     bundleIdentifier: variant.identifier,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { ...iosFileAssociations, NSMotionUsageDescription: english.permissions.motion },
+    infoPlist: { ...iosFileAssociations, ...usageDescriptions, CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: variant.identifier,
@@ -64,16 +67,9 @@ const config: ExpoConfig = {
     // The app mirrors its layout by its own language setting, which may differ from the system's.
     ['expo-localization', { supportsRTL: false }],
     // Background audio. The two options leave out LGPL code and downloads at build time.
-    [
-      'react-native-audio-api',
-      {
-        iosMicrophonePermission: english.permissions.microphone,
-        disableFFmpeg: true,
-        disableStaticExternalLibs: true,
-      },
-    ],
+    ['react-native-audio-api', { disableFFmpeg: true, disableStaticExternalLibs: true }],
     // Used for the microphone permission alone.
-    ['expo-audio', { microphonePermission: english.permissions.microphone, enableBackgroundPlayback: false }],
+    ['expo-audio', { enableBackgroundPlayback: false }],
     './plugins/external-display-scene.ts',
     './plugins/backup-rules.ts',
   ],
