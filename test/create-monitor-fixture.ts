@@ -15,6 +15,7 @@ import { createFakeHeadTracker } from '../dev/fakes/head-tracker';
 import { createMemoryKeyValueStore } from '../dev/fakes/key-value-store';
 import { createMemoryFileSystem } from '../dev/fakes/memory-file-system';
 import { createOfflineEngine } from '../tools/wasm/offline-engine';
+import { computeLevelDb } from './signals';
 
 const SAMPLE_RATE = 48_000;
 const FRAME_COUNT = 4 * SAMPLE_RATE;
@@ -64,10 +65,6 @@ function createProgram(trajectories: Keyframe[][]): AudioProgram<PcmEncoding> {
       keyframes,
     })),
   };
-}
-
-function measureLevelDb(samples: Float32Array): number {
-  return 10 * Math.log10(samples.reduce((sum, sample) => sum + sample * sample, 0) / samples.length);
 }
 
 /** The monitor, head tracking and output controllers on the real engine, playing on Bluetooth headphones. */
@@ -121,7 +118,7 @@ export async function createMonitorFixture(trajectories: Keyframe[][] = [[create
     measureEars() {
       engine.renderMs(400);
       const { left, right } = engine.renderMs(100);
-      return { leftDb: measureLevelDb(left), rightDb: measureLevelDb(right) };
+      return { leftDb: computeLevelDb(left), rightDb: computeLevelDb(right) };
     },
     /** Draws a frame and returns the dot of source 0. The listener is at the horizontal centre, x = 200. */
     drawFirstDot() {

@@ -2,7 +2,6 @@ import { createTimeSlicer } from '@/formats/time-slicer';
 import type { Library } from '@/library/library';
 import type { Work } from '@/library/work';
 import { getDocumentUri, getWorkCacheUri } from '@/library/work-storage';
-import type { Device } from '@/services/device';
 import { withReader, writeFile, type FileSystem } from '@/services/file-system';
 
 import { createContourArt, getContourHues, type ContourArt } from './contour-art';
@@ -37,7 +36,6 @@ export interface ArtworkDependencies {
   services: {
     fileSystem: FileSystem;
     artworkPainter: ArtworkPainter;
-    device: Pick<Device, 'isInForeground'>;
   };
 }
 
@@ -53,7 +51,7 @@ export function getContourColor(workId: string): string {
 }
 
 export function createArtwork({ library, services }: ArtworkDependencies): Artwork {
-  const { fileSystem, artworkPainter, device } = services;
+  const { fileSystem, artworkPainter } = services;
   const jobsByUri = new Map<string, PaintJob>();
   let lastJobResult: Promise<unknown> = Promise.resolve();
 
@@ -68,15 +66,8 @@ export function createArtwork({ library, services }: ArtworkDependencies): Artwo
   }
 
   async function generateFile(workId: string, size: ArtworkSize): Promise<string | null> {
-    const yieldIfDue = createTimeSlicer();
-    // The lock screen asks for artwork in the background, where Android stops the timers that a yield needs.
-    const bytes = await artworkPainter.paintContourArt(
-      createContourArt(workId),
-      SIZES_PIXELS[size],
-      async () => {
-        if (device.isInForeground()) await yieldIfDue();
-      },
-    );
+    const art = createContourArt(workId);
+    const bytes = await artworkPainter.paintContourArt(art, SIZES_PIXELS[size], createTimeSlicer());
     if (!library.getWork(workId)) return null;
     // The rename keeps a half-written file from being taken for cached artwork.
     const uri = getCacheUri(workId, size);

@@ -39,7 +39,7 @@ function serializeEncoding(encoding: EngineEncoding): number[] {
 }
 
 /** Writes the values in the order in which `parse_program` (cpp/decode/program.cpp) reads them. */
-export function serializeProgram(program: AudioProgram<EngineEncoding>): Float64Array<ArrayBuffer> {
+function serializeProgram(program: AudioProgram<EngineEncoding>): Float64Array<ArrayBuffer> {
   const header = [
     program.sampleRate,
     program.frameCount,

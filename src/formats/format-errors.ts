@@ -1,7 +1,7 @@
 import { AppError } from '@/errors/app-error';
 
-export const MAX_SAMPLE_RATE = 384_000;
-export const MIN_SAMPLE_RATE = 1_000;
+const MAX_SAMPLE_RATE = 384_000;
+const MIN_SAMPLE_RATE = 1_000;
 
 /** `codec` is the name that the user sees. */
 export function createUnsupportedCodecError(codec: string): AppError {

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { clamp } from '@/math/scalars';
 import type { Output } from '@/output/output';
 import type { HeadSample, HeadTracker, HeadTrackerStatus } from '@/services/head-tracker';
 import type { Quaternion } from '@/services/spatial-renderer';
@@ -123,7 +124,7 @@ export function createHeadTracking({ services, settings, output }: HeadTrackingD
       pose.setOrientation(
         convertAnglesToQuaternion({
           yawDegrees: angles.yawDegrees + yawDegrees,
-          pitchDegrees: Math.max(-MAX_MANUAL_PITCH_DEGREES, Math.min(MAX_MANUAL_PITCH_DEGREES, pitch)),
+          pitchDegrees: clamp(pitch, -MAX_MANUAL_PITCH_DEGREES, MAX_MANUAL_PITCH_DEGREES),
         }),
       );
       store.setState({ isTurnedManually: true });

@@ -1,3 +1,4 @@
+import { clamp, RADIANS_PER_DEGREE } from '@/math/scalars';
 import type { Quaternion } from '@/services/spatial-renderer';
 
 /** Yaw is positive to the left, pitch is positive up, and roll is positive when the right ear drops. */
@@ -8,7 +9,6 @@ export interface HeadAngles {
 }
 
 export const IDENTITY: Quaternion = { w: 1, x: 0, y: 0, z: 0 };
-export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the rotation that applies `b` first and then `a`. */
 export function multiplyQuaternions(a: Quaternion, b: Quaternion): Quaternion {
@@ -46,7 +46,7 @@ export function convertAnglesToQuaternion({
 }
 
 export function convertQuaternionToAngles({ w, x, y, z }: Quaternion): HeadAngles {
-  const noseHeight = Math.max(-1, Math.min(1, 2 * (x * z - w * y)));
+  const noseHeight = clamp(2 * (x * z - w * y), -1, 1);
   return {
     yawDegrees: Math.atan2(2 * (w * z + x * y), 1 - 2 * (y * y + z * z)) / RADIANS_PER_DEGREE,
     pitchDegrees: Math.asin(noseHeight) / RADIANS_PER_DEGREE,

@@ -12,8 +12,6 @@ import { importFile, type ImportControls, type ImportDependencies } from './impo
 import type { Importer, ImportOptions, ImportOutcome, ImportState } from './importer-types';
 import { setChannelLabels } from './set-channel-labels';
 
-export type { Importer };
-
 export interface ImporterDependencies extends ImportDependencies {
   services: ImportDependencies['services'] & {
     demoAsset: DemoAsset;

@@ -1,7 +1,6 @@
-import { AppError } from '@/errors/app-error';
 import type { ProbeOptions } from '@/formats/probed-media';
 import type { SourceFile } from '@/services/file-picker';
-import type { FileSystem } from '@/services/file-system';
+import { assertFreeSpace, type FileSystem } from '@/services/file-system';
 
 const PROGRESS_INTERVAL_MS = 200;
 
@@ -15,10 +14,7 @@ export async function stageFile(
   if (file.isTemporary) return fileSystem.moveFile(file.uri, stagedUri);
   // A content provider may not know the size.
   const byteCount = fileSystem.getByteCount(file.uri) ?? 0;
-  const freeByteCount = fileSystem.getFreeByteCount();
-  if (byteCount > freeByteCount) {
-    throw new AppError('storageFull', `file size ${byteCount} exceeds free storage ${freeByteCount}`);
-  }
+  assertFreeSpace(fileSystem, byteCount);
   const timer = setInterval(() => {
     if (byteCount > 0) onProgress?.((fileSystem.getByteCount(stagedUri) ?? 0) / byteCount);
   }, PROGRESS_INTERVAL_MS);

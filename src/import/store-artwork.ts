@@ -3,7 +3,7 @@ import { writeFile, type FileSystem } from '@/services/file-system';
 import type { ImageResizer } from '@/services/image-resizer';
 
 /** Fills the width of a large phone at three pixels per point. */
-export const MAX_ARTWORK_SIDE_PIXELS = 1280;
+const MAX_ARTWORK_SIDE_PIXELS = 1280;
 
 /** Returns the work's `artworkPath`, or null if there is no image that the system can decode. */
 export async function storeArtwork(

@@ -1,3 +1,4 @@
+import { convertDbToAmplitude } from '@/math/scalars';
 import { PROBE_SAMPLE_RATE } from '@/services/latency-probe';
 
 /** The correlation runs at 9.6 kHz, which holds the click's band and is 25 times cheaper on Hermes. */
@@ -7,7 +8,7 @@ const MIN_PEAK_TO_RMS_RATIO = 5.5;
 /** Delays within this distance count as the same result. */
 const AGREEMENT_MS = 4;
 /** Above -45 dBFS, the room is the likelier reason for a missing click. */
-const NOISY_RMS = 10 ** (-45 / 20);
+const NOISY_RMS = convertDbToAmplitude(-45);
 
 export interface ClickDetection {
   /** Null if no click stands out from the noise. */

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { throwIfCancelled, toAppError, type AppError } from '@/errors/app-error';
+import { clamp } from '@/math/scalars';
 import type { Output } from '@/output/output';
 import type { Playback } from '@/playback/playback-types';
 import type { Device } from '@/services/device';
@@ -57,7 +58,7 @@ export function createLatency({ services, settings, output, playback }: LatencyD
   let previousTest: Promise<unknown> = Promise.resolve();
 
   function saveLatencyMs(outputId: string, latencyMs: number): number {
-    const clampedMs = Math.min(MAX_LATENCY_MS, Math.max(0, Math.round(latencyMs)));
+    const clampedMs = clamp(Math.round(latencyMs), 0, MAX_LATENCY_MS);
     const { latencyMsByOutput } = settings.store.getState();
     settings.update({ latencyMsByOutput: { ...latencyMsByOutput, [outputId]: clampedMs } });
     return clampedMs;

@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { AppError, throwIfCancelled } from '@/errors/app-error';
-import type { FileSystem } from '@/services/file-system';
+import { throwIfCancelled } from '@/errors/app-error';
+import { getMimeType } from '@/formats/mime-types';
+import { assertFreeSpace, type FileSystem } from '@/services/file-system';
 import type { Sharing } from '@/services/sharing';
 import type { Downloads, TransferOptions } from '@/streaming/streaming-types';
 
@@ -28,18 +29,6 @@ export interface WorkSharingDependencies {
   services: { fileSystem: FileSystem; sharing: Sharing };
 }
 
-const MIME_TYPES: Partial<Record<string, string>> = {
-  wav: 'audio/wav',
-  aif: 'audio/aiff',
-  aiff: 'audio/aiff',
-  aifc: 'audio/aiff',
-  flac: 'audio/flac',
-  mp3: 'audio/mpeg',
-  m4a: 'audio/mp4',
-  smxd: 'application/vnd.periphon.smxd',
-  smxv: 'application/vnd.periphon.smxv',
-};
-
 function getExtension(uri: string): string {
   return uri.slice(uri.lastIndexOf('.') + 1).toLowerCase();
 }
@@ -58,10 +47,7 @@ export function createWorkSharing({ downloads, services }: WorkSharingDependenci
       return uri;
     }
     const uri = prepareSharedFileUri(fileSystem, name, getExtension(work.localPath));
-    const freeByteCount = fileSystem.getFreeByteCount();
-    if (work.byteCount > freeByteCount) {
-      throw new AppError('storageFull', `a copy needs ${work.byteCount} bytes and ${freeByteCount} are free`);
-    }
+    assertFreeSpace(fileSystem, work.byteCount);
     await fileSystem.copyFile(getDocumentUri(fileSystem, work.localPath), uri);
     return uri;
   }
@@ -89,7 +75,7 @@ export function createWorkSharing({ downloads, services }: WorkSharingDependenci
         if (!signal.aborted) store.setState({ preparation: null });
       });
       throwIfCancelled(signal);
-      await sharing.shareFile(uri, MIME_TYPES[getExtension(uri)] ?? 'application/octet-stream');
+      await sharing.shareFile(uri, getMimeType(getExtension(uri)));
     },
   };
 }

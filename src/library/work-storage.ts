@@ -1,7 +1,7 @@
 import type { FileSystem } from '@/services/file-system';
 
 /** Holds one directory per work, with its imported file and its artwork. */
-export const WORKS_PATH = 'works';
+const WORKS_PATH = 'works';
 /** Holds one directory per downloaded work. Excluded from backups. */
 export const DOWNLOADS_PATH = 'downloads';
 

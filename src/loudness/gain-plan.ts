@@ -5,7 +5,7 @@ import type { Measurement } from './measurement';
 export const MIN_TARGET_LUFS = -23;
 export const MAX_TARGET_LUFS = -14;
 export const DEFAULT_TARGET_LUFS = -16;
-export const MAX_TRUE_PEAK_DBTP = -1;
+const MAX_TRUE_PEAK_DBTP = -1;
 
 /** A 7.1.4 mix can render 8 dB above its source peak, so an unmeasured work starts well below that. */
 const UNMEASURED_TRIM_DB = -12;

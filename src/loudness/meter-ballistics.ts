@@ -1,3 +1,5 @@
+import { convertAmplitudeToDb } from '@/math/scalars';
+
 /** The bottom of a meter's scale. */
 export const METER_FLOOR_DB = -60;
 
@@ -16,7 +18,7 @@ export const RESTING_METER: MeterState = { levelDb: METER_FLOOR_DB, holdDb: METE
 /** The level rises at once and falls slowly. The hold keeps its maximum for 2 s, then drops to the level. */
 export function advanceMeter(meter: MeterState, linearPeak: number, elapsedMs: number): MeterState {
   const releasedDb = meter.levelDb - RELEASE_DB_PER_MS * elapsedMs;
-  const levelDb = Math.max(METER_FLOOR_DB, releasedDb, 20 * Math.log10(linearPeak));
+  const levelDb = Math.max(METER_FLOOR_DB, releasedDb, convertAmplitudeToDb(linearPeak));
   const holdAgeMs = meter.holdAgeMs + elapsedMs;
   const isHeld = levelDb < meter.holdDb && holdAgeMs < HOLD_DURATION_MS;
   return isHeld ? { levelDb, holdDb: meter.holdDb, holdAgeMs } : { levelDb, holdDb: levelDb, holdAgeMs: 0 };

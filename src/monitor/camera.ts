@@ -1,3 +1,5 @@
+import { clamp } from '@/math/scalars';
+
 export interface Camera {
   /** Direction of view: 0 looks at the front from behind the listener, and positive turns left. */
   azimuthDegrees: number;
@@ -35,10 +37,6 @@ export const CAMERA_PRESETS: Record<CameraPreset, Camera> = {
 const MIN_ZOOM = 0.6;
 const MAX_ZOOM = 6;
 const MIN_ELEVATION_DEGREES = -10;
-
-export function clamp(value: number, minimum: number, maximum: number): number {
-  return value < minimum ? minimum : value > maximum ? maximum : value;
-}
 
 export function orbitCamera(camera: Camera, azimuthDegrees: number, elevationDegrees: number): Camera {
   return {

@@ -1,4 +1,5 @@
-import { IDENTITY, RADIANS_PER_DEGREE } from '@/head-tracking/quaternion';
+import { IDENTITY } from '@/head-tracking/quaternion';
+import { RADIANS_PER_DEGREE } from '@/math/scalars';
 
 import { CAMERA_PRESETS } from './camera';
 import type { Graphics } from './draw/graphics';

@@ -2,10 +2,10 @@ import {
   computeAxes,
   convertAnglesToQuaternion,
   multiplyQuaternions,
-  RADIANS_PER_DEGREE,
   scaleRotation,
   type Vector,
 } from '@/head-tracking/quaternion';
+import { RADIANS_PER_DEGREE } from '@/math/scalars';
 import type { Quaternion } from '@/services/spatial-renderer';
 
 import type { Camera } from './camera';

@@ -1,5 +1,5 @@
 import type { AudioSource } from '@/formats/audio-program';
-import { RADIANS_PER_DEGREE } from '@/head-tracking/quaternion';
+import { RADIANS_PER_DEGREE } from '@/math/scalars';
 
 /** In room units the listener's ears are at the origin and the walls are at x = ±1 and y = ±1. */
 export interface Room {

@@ -1,7 +1,5 @@
-import { RADIANS_PER_DEGREE } from '@/head-tracking/quaternion';
+import { clamp, convertAmplitudeToDb, RADIANS_PER_DEGREE } from '@/math/scalars';
 import { SOURCE_STRIDE } from '@/services/spatial-renderer';
-
-import { clamp } from './camera';
 
 export interface SourceReading {
   azimuthDegrees: number;
@@ -16,7 +14,7 @@ const LEVEL_FALL_PER_MS = 1 / 900;
 
 /** Maps a linear peak to 0 (-60 dBFS or less) to 1 (full scale). */
 function convertPeakToLevel(peak: number): number {
-  return clamp(1 + (20 * Math.log10(peak)) / METER_RANGE_DB, 0, 1);
+  return clamp(1 + convertAmplitudeToDb(peak) / METER_RANGE_DB, 0, 1);
 }
 
 /** Returns a meter's next level, which rises at once and falls gradually. */
@@ -31,6 +29,6 @@ export function readSource(values: Float32Array, index: number): SourceReading {
     azimuthDegrees: Math.atan2(y, x) / RADIANS_PER_DEGREE,
     elevationDegrees: Math.atan2(z, Math.hypot(x, y)) / RADIANS_PER_DEGREE,
     distanceMeters: Math.hypot(x, y, z),
-    levelDb: convertPeakToLevel(peak) > 0 ? 20 * Math.log10(peak) : null,
+    levelDb: convertPeakToLevel(peak) > 0 ? convertAmplitudeToDb(peak) : null,
   };
 }

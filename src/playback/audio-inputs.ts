@@ -1,4 +1,4 @@
-import type { StoreApi } from 'zustand';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppError } from '@/errors/app-error';
 import type { Work } from '@/library/work';
@@ -23,4 +23,8 @@ export interface OpenAudioInput {
 export interface AudioInputs {
   /** Each call returns an independent input, so that playback and analysis can read one work at once. */
   open(work: Work): Promise<OpenAudioInput>;
+}
+
+export function createLocalInputStatus(): StoreApi<InputStatus> {
+  return createStore<InputStatus>(() => ({ obstacle: null, error: null, receivedByteCount: null }));
 }

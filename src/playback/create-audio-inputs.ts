@@ -1,5 +1,3 @@
-import { createStore } from 'zustand/vanilla';
-
 import { loadAudioProgram } from '@/db/audio-programs-repository';
 import type { Database } from '@/db/database';
 import { AppError } from '@/errors/app-error';
@@ -8,7 +6,7 @@ import type { AudioDecoder } from '@/services/audio-decoder';
 import type { FileSystem } from '@/services/file-system';
 import type { Streams } from '@/streaming/streaming-types';
 
-import type { AudioInputs, InputStatus } from './audio-inputs';
+import { createLocalInputStatus, type AudioInputs } from './audio-inputs';
 import { openDecodedWindows } from './decoded-windows';
 
 interface Dependencies {
@@ -31,7 +29,7 @@ export function createAudioInputs({ services, database, streams }: Dependencies)
       if (encoding.type === 'platform') return openDecodedWindows(services, work, { ...program, encoding });
       return {
         input: { program: { ...program, encoding }, bytes: { type: 'file', uri } },
-        status: createStore<InputStatus>(() => ({ obstacle: null, error: null, receivedByteCount: null })),
+        status: createLocalInputStatus(),
         // The engine opens and closes the file itself.
         close: () => {},
       };

@@ -1,5 +1,3 @@
-import { createStore } from 'zustand/vanilla';
-
 import { AppError, toAppError } from '@/errors/app-error';
 import type { AudioProgram, PcmEncoding, PlatformEncoding } from '@/formats/audio-program';
 import { createBufferedReader } from '@/formats/buffered-reader';
@@ -11,7 +9,7 @@ import { getDocumentUri } from '@/library/work-storage';
 import type { AudioDecoder } from '@/services/audio-decoder';
 import { withReader, type FileSystem } from '@/services/file-system';
 
-import type { InputStatus, OpenAudioInput } from './audio-inputs';
+import { createLocalInputStatus, type OpenAudioInput } from './audio-inputs';
 
 interface DecodedWindowServices {
   fileSystem: FileSystem;
@@ -67,7 +65,7 @@ export async function openDecodedWindows(
   const getStartFrame = (index: number): number => Math.min(index * windowFrameCount, frameCount);
 
   const directoryUri = `${getWindowsUri(fileSystem)}/${++openedInputCount}`;
-  const status = createStore<InputStatus>(() => ({ obstacle: null, error: null, receivedByteCount: null }));
+  const status = createLocalInputStatus();
   const decodedIndices = new Set<number>();
   let requestedIndex = 0;
   let isDecoding = false;

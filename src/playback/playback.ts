@@ -1,5 +1,6 @@
 import type { Library } from '@/library/library';
 import type { Measurements } from '@/loudness/measurements';
+import { clamp } from '@/math/scalars';
 import type { Output } from '@/output/output';
 import type { KeyValueStore } from '@/services/key-value-store';
 import { createEmitter } from '@/services/subscription';
@@ -38,7 +39,7 @@ export async function createPlayback(dependencies: PlaybackDependencies): Promis
   const seeks = createEmitter<number>();
 
   function seek(positionMs: number): void {
-    const clampedMs = Math.max(0, Math.min(positionMs, store.getState().work?.durationMs ?? 0));
+    const clampedMs = clamp(positionMs, 0, store.getState().work?.durationMs ?? 0);
     player.seek(clampedMs);
     seeks.emit(clampedMs);
   }

@@ -3,10 +3,10 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Database } from '@/db/database';
 import { selectPlaylistItems } from '@/db/playlist-items-repository';
 import { selectPlaylists, updatePlaylistRow } from '@/db/playlists-repository';
+import { MIME_TYPES } from '@/formats/mime-types';
 import {
   encodePlaylistFile,
   PLAYLIST_EXTENSION,
-  PLAYLIST_MIME_TYPE,
   readPlaylistFile,
   type PlaylistFile,
   type PlaylistFileItem,
@@ -95,7 +95,7 @@ export function createPlaylistFiles(dependencies: PlaylistFilesDependencies): Pl
       const uri = prepareSharedFileUri(fileSystem, name, PLAYLIST_EXTENSION);
       writeFile(fileSystem, uri, bytes);
       updatePlaylistRow(database, id, { fileHash: await fileSystem.hashFile(uri) });
-      await sharing.shareFile(uri, PLAYLIST_MIME_TYPE);
+      await sharing.shareFile(uri, MIME_TYPES.smxp);
     },
 
     subscribeToImports: imports.subscribe,

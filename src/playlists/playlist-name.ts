@@ -3,7 +3,7 @@ import type { Playlist } from './playlist';
 export type NameProblem = 'empty' | 'taken';
 
 /** Makes a name one line with single spaces, in composed form. */
-export function cleanPlaylistName(name: string): string {
+function cleanPlaylistName(name: string): string {
   return name
     .normalize('NFC')
     .replace(/[\s\u0000-\u001f]+/g, ' ')

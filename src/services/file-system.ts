@@ -1,3 +1,4 @@
+import { AppError } from '@/errors/app-error';
 import type { ByteReader } from '@/formats/byte-reader';
 
 export interface FileReader extends ByteReader {
@@ -57,5 +58,12 @@ export function writeFile(fileSystem: FileSystem, uri: string, bytes: Uint8Array
     writer.write(bytes);
   } finally {
     writer.close();
+  }
+}
+
+export function assertFreeSpace(fileSystem: FileSystem, byteCount: number): void {
+  const freeByteCount = fileSystem.getFreeByteCount();
+  if (byteCount > freeByteCount) {
+    throw new AppError('storageFull', `${byteCount} bytes are needed and ${freeByteCount} are free`);
   }
 }

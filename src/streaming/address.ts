@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { AppError } from '@/errors/app-error';
+import { MIME_TYPES } from '@/formats/mime-types';
 
-const PACKAGE_CONTENT_TYPES = ['application/vnd.periphon.smxd', 'application/vnd.periphon.smxv'];
+const PACKAGE_CONTENT_TYPES = [MIME_TYPES.smxd, MIME_TYPES.smxv];
 /** Tells `ftp:` and `mailto:` from a host with a port, such as `example.com:8443`. */
 const SCHEME_PATTERN = /^[a-z][a-z0-9+.-]*:(?!\d+(?:[/?#]|$))/i;
 /** Spaces, zero-width characters and the brackets or quotes in which mail and chat apps wrap an address. */

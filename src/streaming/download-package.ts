@@ -3,6 +3,7 @@ import type { ByteRange } from '@/formats/audio-program';
 import type { PackageHeader } from '@/formats/package/header';
 import type { Payload } from '@/formats/package/manifest';
 import type { Work } from '@/library/work';
+import { assertFreeSpace } from '@/services/file-system';
 
 import {
   downloadBlocks,
@@ -12,7 +13,7 @@ import {
   type Block,
   type BlockDependencies,
 } from './download-parts';
-import { assertFreeSpace, copyRanges, createFile } from './file-assembly';
+import { copyRanges, createFile } from './file-assembly';
 import type { SendRequest } from './http-client';
 import { inspectFile, type RemoteFile } from './remote-file';
 import {

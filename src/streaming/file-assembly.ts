@@ -2,7 +2,7 @@ import { AppError } from '@/errors/app-error';
 import type { ByteRange } from '@/formats/audio-program';
 import { readExactly } from '@/formats/bytes';
 import { createTimeSlicer } from '@/formats/time-slicer';
-import { withReader, type FileSystem } from '@/services/file-system';
+import { assertFreeSpace, withReader, type FileSystem } from '@/services/file-system';
 
 import type { TransferOptions } from './streaming-types';
 
@@ -22,13 +22,6 @@ export interface FileSpecification {
 }
 
 let temporaryFileCount = 0;
-
-export function assertFreeSpace(fileSystem: FileSystem, byteCount: number): void {
-  const freeByteCount = fileSystem.getFreeByteCount();
-  if (byteCount > freeByteCount) {
-    throw new AppError('storageFull', `${byteCount} bytes are needed and ${freeByteCount} are free`);
-  }
-}
 
 /** Creates `file` from what `produce` writes. The file appears only when it is complete and verified. */
 export async function createFile(

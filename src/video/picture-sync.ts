@@ -1,3 +1,4 @@
+import { clamp } from '@/math/scalars';
 import type { VideoPlayerEvent, VideoPosition, VideoSession } from '@/services/video-player';
 
 import { chooseCorrection, computeDriftMs, MIN_CORRECTED_DRIFT_MS } from './sync-rule';
@@ -174,5 +175,5 @@ export function createPictureSync({
 /** Grows the lead past the delay of a late start, and shrinks it after a punctual one. */
 function adaptSeekLeadMs(leadMs: number, startDelayMs: number): number {
   const nextLeadMs = startDelayMs < MIN_CORRECTED_DRIFT_MS ? leadMs * 0.9 : leadMs + 1.5 * startDelayMs;
-  return Math.min(MAX_SEEK_LEAD_MS, Math.max(MIN_SEEK_LEAD_MS, nextLeadMs));
+  return clamp(nextLeadMs, MIN_SEEK_LEAD_MS, MAX_SEEK_LEAD_MS);
 }

@@ -16,7 +16,7 @@ export interface SizeConditions {
 }
 
 /** The share of the measured throughput that a variant's threshold may take. */
-export const THROUGHPUT_FACTOR = 0.8;
+const THROUGHPUT_FACTOR = 0.8;
 
 /** Orders by height, then by bitrate. */
 export function compareVariantSizes(first: VariantSize, second: VariantSize): number {

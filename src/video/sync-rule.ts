@@ -1,5 +1,5 @@
 export const MIN_CORRECTED_DRIFT_MS = 40;
-export const MAX_RATE_CORRECTED_DRIFT_MS = 200;
+const MAX_RATE_CORRECTED_DRIFT_MS = 200;
 
 const SLOW_RATE = 0.95;
 const FAST_RATE = 1.05;

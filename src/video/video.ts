@@ -21,7 +21,7 @@ import {
 import { createVideoActuals, type VideoActuals, type VideoActualsDependencies } from './video-actuals';
 
 /** The picture outlives its last view by this long, so that moving between screens does not reload it. */
-export const UNLOAD_DELAY_MS = 1000;
+const UNLOAD_DELAY_MS = 1000;
 
 export interface PictureView {
   id: string;

@@ -1,3 +1,5 @@
+import { clamp, RADIANS_PER_DEGREE } from '@/math/scalars';
+
 import { computeMean, EARS, mapEars, type Direction, type EarPair, type Measurement } from './measurement';
 import {
   BIN_WIDTH_HZ,
@@ -20,7 +22,6 @@ const REFERENCE_BAND_HZ = { low: 200, high: 12_000 };
 /** A grid direction averages its nearest measurements, weighted by a Gaussian of their angle from it. */
 const NEIGHBOR_COUNT = 6;
 const KERNEL_WIDTH_DEGREES = 1.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Mirrors `HrtfData` in modules/spatial-engine/cpp/render/hrtf_data.hpp. */
 export interface HrtfTable {
@@ -62,7 +63,7 @@ function computeAngleDegrees(first: Direction, second: Direction): number {
   const cosine =
     Math.sin(firstElevation) * Math.sin(secondElevation) +
     Math.cos(firstElevation) * Math.cos(secondElevation) * Math.cos(azimuthDifference);
-  return Math.acos(Math.max(-1, Math.min(1, cosine))) / RADIANS_PER_DEGREE;
+  return Math.acos(clamp(cosine, -1, 1)) / RADIANS_PER_DEGREE;
 }
 
 function analyzeMeasurement({ left, right, ...direction }: Measurement): Response {

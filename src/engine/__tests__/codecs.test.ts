@@ -5,11 +5,12 @@ import { createChannelSource, type SampleFormat } from '@/formats/audio-program'
 import { concatBytes } from '@/formats/bytes';
 import type { AudioInput } from '@/services/audio-input';
 
+import { computeLevelDb, createSine, findMaxDifference } from '../../../test/signals';
 import { encodeSegment } from '../../../tools/media/pack/encode-segment';
 import { loadFlacEncoder } from '../../../tools/media/pack/flac-encoder';
 import { MODULE_DIRECTORY } from '../../../tools/wasm/paths';
 import { createTrackDecoder } from '../../../tools/wasm/track-decoder';
-import { computeLevelDb, createEngineFixture, createSine, findMaxDifference } from './engine-fixture';
+import { createEngineFixture } from './engine-fixture';
 
 let engine: ReturnType<typeof createEngineFixture>;
 

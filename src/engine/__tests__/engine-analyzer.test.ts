@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { createEngineFixture, createSine } from './engine-fixture';
+import { createSine } from '../../../test/signals';
+import { createEngineFixture } from './engine-fixture';
 
 const SINE = createSine(1000, 96000);
 /** BS.1770: a full-scale 1 kHz sine in one front channel reads -3.01 LUFS, and this one is 6.02 dB lower. */

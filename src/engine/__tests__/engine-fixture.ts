@@ -8,30 +8,7 @@ import type { RendererEvent, RenderItem } from '@/services/spatial-renderer';
 import { createMemoryFileSystem } from '../../../dev/fakes/memory-file-system';
 import { createOfflineEngine } from '../../../tools/wasm/offline-engine';
 
-export const UNIT_GAIN = { loudnessGainDb: 0, headroomTrimDb: 0 };
-
-export function createSine(frequency: number, frameCount: number, sampleRate = 48000) {
-  return Float32Array.from(
-    { length: frameCount },
-    (_, index) => 0.5 * Math.sin((2 * Math.PI * frequency * index) / sampleRate),
-  );
-}
-
-export function createConstant(value: number, durationMs: number) {
-  return new Float32Array(durationMs * 48).fill(value);
-}
-
-export function computeLevelDb(samples: Float32Array) {
-  return 10 * Math.log10(samples.reduce((sum, sample) => sum + sample * sample, 0) / samples.length);
-}
-
-export function findMaxDifference(actual: Float32Array, expected: ArrayLike<number>) {
-  return actual.reduce((max, sample, index) => Math.max(max, Math.abs(sample - expected[index])), 0);
-}
-
-export function findMaxStep(samples: Float32Array) {
-  return findMaxDifference(samples.subarray(1), samples);
-}
+const UNIT_GAIN = { loudnessGainDb: 0, headroomTrimDb: 0 };
 
 export function createEngineFixture() {
   const fileSystem = createMemoryFileSystem();

@@ -1,4 +1,5 @@
-import { computeLevelDb, createConstant, createEngineFixture, findMaxStep } from './engine-fixture';
+import { computeLevelDb, createConstant, findMaxStep } from '../../../test/signals';
+import { createEngineFixture } from './engine-fixture';
 
 function startFullScale(loudnessGainDb: number, headroomTrimDb: number) {
   const engine = createEngineFixture();

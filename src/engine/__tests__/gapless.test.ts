@@ -1,10 +1,5 @@
-import {
-  createConstant,
-  createEngineFixture,
-  createSine,
-  findMaxDifference,
-  findMaxStep,
-} from './engine-fixture';
+import { createConstant, createSine, findMaxDifference, findMaxStep } from '../../../test/signals';
+import { createEngineFixture } from './engine-fixture';
 
 function renderParts(parts: Float32Array[], sampleRate: number, isUnprocessed: boolean) {
   const engine = createEngineFixture();

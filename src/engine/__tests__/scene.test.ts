@@ -1,7 +1,8 @@
 import type { ChannelLabel } from '@/formats/speakers';
 import { convertAnglesToQuaternion } from '@/head-tracking/quaternion';
 
-import { computeLevelDb, createEngineFixture, createSine, findMaxDifference } from './engine-fixture';
+import { computeLevelDb, createSine, findMaxDifference } from '../../../test/signals';
+import { createEngineFixture } from './engine-fixture';
 
 function startTone(label: ChannelLabel, yawDegrees = 0) {
   const engine = createEngineFixture();

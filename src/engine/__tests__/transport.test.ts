@@ -1,10 +1,5 @@
-import {
-  createConstant,
-  createEngineFixture,
-  createSine,
-  findMaxDifference,
-  findMaxStep,
-} from './engine-fixture';
+import { createConstant, createSine, findMaxDifference, findMaxStep } from '../../../test/signals';
+import { createEngineFixture } from './engine-fixture';
 
 /** A step of 0.5 that is spread over the 256 frames of a fade, with the 1.5-fold slope of its curve. */
 const MAX_FADE_STEP = (1.5 * 0.5) / 256 + 1e-6;

@@ -1,6 +1,7 @@
 import { decode } from 'saxen';
 
 import { AppError } from '@/errors/app-error';
+import { convertDbToAmplitude } from '@/math/scalars';
 
 import { decodeLegacyText, encodeAscii } from '../bytes';
 
@@ -40,7 +41,7 @@ const MAX_GAIN = 100;
 
 export function parseGain(text: string, gainUnit: string | undefined): number {
   if (gainUnit !== 'dB') return Math.min(Math.abs(parseNumber(text, 'gain')), MAX_GAIN);
-  return /^\s*-inf/i.test(text) ? 0 : Math.min(10 ** (parseNumber(text, 'gain') / 20), MAX_GAIN);
+  return /^\s*-inf/i.test(text) ? 0 : Math.min(convertDbToAmplitude(parseNumber(text, 'gain')), MAX_GAIN);
 }
 
 /** `text` holds one character per byte. */

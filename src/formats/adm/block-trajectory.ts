@@ -1,3 +1,5 @@
+import { clamp } from '@/math/scalars';
+
 import type { Keyframe } from '../audio-program';
 import { createKeyframeThinner, type SourceState } from './keyframe-thinner';
 import { convertRoomPosition } from './room-position';
@@ -43,7 +45,7 @@ function wrapDegrees(degrees: number): number {
   return degrees - 360 * Math.round(degrees / 360);
 }
 
-export function getSourceState({ isCartesian, coordinates, gain }: Placement): SourceState {
+function getSourceState({ isCartesian, coordinates, gain }: Placement): SourceState {
   if (isCartesian) {
     const position = convertRoomPosition(coordinates[0], coordinates[1], coordinates[2]);
     const { azimuthDegrees, elevationDegrees, distanceMeters } = position;
@@ -51,7 +53,7 @@ export function getSourceState({ isCartesian, coordinates, gain }: Placement): S
   }
   return {
     azimuthDegrees: Math.abs(coordinates[0]) > 180 ? wrapDegrees(coordinates[0]) : coordinates[0],
-    elevationDegrees: Math.max(-90, Math.min(90, coordinates[1])),
+    elevationDegrees: clamp(coordinates[1], -90, 90),
     distanceMeters: Math.max(0, coordinates[2]),
     gain,
   };

@@ -1,8 +1,9 @@
+import { RADIANS_PER_DEGREE } from '@/math/scalars';
+
 import type { Keyframe } from '../audio-program';
 
 export type PolarPosition = Pick<Keyframe, 'azimuthDegrees' | 'elevationDegrees' | 'distanceMeters'>;
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 /** The upper edge of the room is at 45 degrees, and the upper speakers are at 30 degrees. */
 const ROOM_EDGE_DEGREES = 45;
 const UPPER_LAYER_DEGREES = 30;

@@ -16,7 +16,7 @@ import type { Tables } from './tables';
 export { isPackage } from './preamble';
 
 /** The player's limit on objects that sound at once. The format has none. */
-export const MAX_STREAM_COUNT = 256;
+const MAX_STREAM_COUNT = 256;
 const MAX_ARTWORK_MEBIBYTES = 32;
 
 export interface ProbedPackage extends ProbedMedia {

@@ -6,7 +6,6 @@ import type { ByteReader } from '../byte-reader';
 import { createTimeSlicer } from '../time-slicer';
 
 export const PLAYLIST_EXTENSION = 'smxp';
-export const PLAYLIST_MIME_TYPE = 'application/vnd.periphon.smxp';
 const MAX_PLAYLIST_BYTE_COUNT = 8 * 2 ** 20;
 const FORMAT_VERSION = 1;
 const ITEMS_PER_BATCH = 200;

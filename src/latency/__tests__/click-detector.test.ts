@@ -1,13 +1,13 @@
+import { createRandom } from '../../../dev/samples/synthesis/generators';
 import { createClick } from '../click';
 import { combineDetections, detectClick } from '../click-detector';
 
 const click = createClick();
 const FRAMES_PER_MS = 48;
 
-/** Gaussian noise by the Box-Muller transform, from a seeded Lehmer generator. */
+/** Gaussian noise by the Box-Muller transform. */
 function createNoise(rms, seed) {
-  let state = seed * 7919;
-  const getUniform = () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
+  const getUniform = createRandom(seed);
   return Float32Array.from(
     { length: 540 * FRAMES_PER_MS },
     () => rms * Math.sqrt(-2 * Math.log(getUniform())) * Math.cos(2 * Math.PI * getUniform()),

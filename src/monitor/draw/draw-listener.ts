@@ -2,9 +2,9 @@ import {
   computeAxes,
   convertAnglesToQuaternion,
   convertQuaternionToAngles,
-  RADIANS_PER_DEGREE,
   type Vector,
 } from '@/head-tracking/quaternion';
+import { RADIANS_PER_DEGREE } from '@/math/scalars';
 import type { Quaternion } from '@/services/spatial-renderer';
 
 import { ROOM_COLORS } from '../palette';

@@ -1,8 +1,8 @@
 import type { SkPaint } from '@shopify/react-native-skia';
 
 import type { Vector } from '@/head-tracking/quaternion';
+import { clamp } from '@/math/scalars';
 
-import { clamp } from '../camera';
 import { ROOM_COLORS } from '../palette';
 import { createScreenPoint, type Projection } from '../projection';
 import { REACH_UNITS, type Room } from '../room';

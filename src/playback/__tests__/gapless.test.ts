@@ -1,5 +1,6 @@
 import { createTestRuntime } from '../../../test/create-test-runtime';
-import { createSine, getCurrentTitle, measureAmplitude } from './playback-fixture';
+import { createSine, measureAmplitude } from '../../../test/signals';
+import { createToneLibrary, getCurrentTitle, listAudibleTitles } from './playback-fixture';
 
 const FREQUENCY_HZ = 997;
 
@@ -24,7 +25,7 @@ it.each([
   'joins a 44.1 kHz sine split over two %s files, with the target on and timers stopped',
   async (_layout, channelCount) => {
     const app = await createTestRuntime();
-    const sine = createSine(4000, { frequencyHz: FREQUENCY_HZ, sampleRate: 44100, peak: 0.05 });
+    const sine = createSine(FREQUENCY_HZ, 4 * 44100, 44100, 0.05);
     const parts = [sine.slice(0, 88_211), sine.slice(88_211)];
     const workIds: string[] = [];
     for (const [index, part] of parts.entries()) {
@@ -45,3 +46,12 @@ it.each([
     expect(20 * Math.log10(measurePeakResidual(aroundJoin) / amplitude)).toBeLessThan(-60);
   },
 );
+
+it('opens a work that takes several time slices, with timers stopped', async () => {
+  const { app, playback, workIds } = await createToneLibrary();
+  jest.useFakeTimers();
+  let nowMs = 0;
+  jest.spyOn(Date, 'now').mockImplementation(() => (nowMs += 25));
+  playback.playWorks(workIds, 0);
+  expect(await listAudibleTitles(app)).toEqual(['A']);
+});

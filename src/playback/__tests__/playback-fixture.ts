@@ -1,23 +1,7 @@
 import { getDocumentUri } from '@/library/work-storage';
 
 import { createTestRuntime, flushPromises, type TestRuntime } from '../../../test/create-test-runtime';
-
-export function createSine(durationMs: number, { frequencyHz = 1000, sampleRate = 48000, peak = 0.1 } = {}) {
-  return Float32Array.from(
-    { length: Math.round((durationMs * sampleRate) / 1000) },
-    (_, index) => peak * Math.sin((2 * Math.PI * frequencyHz * index) / sampleRate),
-  );
-}
-
-/** The amplitude of one frequency in 48 kHz samples. */
-export function measureAmplitude(samples: Float32Array, frequencyHz: number): number {
-  let [real, imaginary] = [0, 0];
-  samples.forEach((sample, index) => {
-    real += sample * Math.cos((2 * Math.PI * frequencyHz * index) / 48000);
-    imaginary += sample * Math.sin((2 * Math.PI * frequencyHz * index) / 48000);
-  });
-  return (2 * Math.hypot(real, imaginary)) / samples.length;
-}
+import { createSine, measureAmplitude } from '../../../test/signals';
 
 const TONE_FREQUENCIES_HZ = { A: 500, B: 1000, C: 2000 };
 
@@ -27,7 +11,7 @@ export async function createToneLibrary(durationMs = 2000) {
   app.settings.update({ targetOn: false });
   const workIds: string[] = [];
   for (const [title, frequencyHz] of Object.entries(TONE_FREQUENCIES_HZ)) {
-    const sine = createSine(durationMs, { frequencyHz });
+    const sine = createSine(frequencyHz, durationMs * 48, 48000, 0.1);
     workIds.push(await app.importWav(title, [sine, sine]));
   }
   for (const workId of workIds) await app.waitUntilMeasured(workId);

@@ -1,11 +1,6 @@
 import { flushPromises } from '../../../test/create-test-runtime';
-import {
-  createToneLibrary,
-  getCurrentTitle,
-  listAudibleTitles,
-  measureAmplitude,
-  removeWorkFile,
-} from './playback-fixture';
+import { measureAmplitude } from '../../../test/signals';
+import { createToneLibrary, getCurrentTitle, listAudibleTitles, removeWorkFile } from './playback-fixture';
 
 describe('the queue', () => {
   it('plays its works in order', async () => {

@@ -1,10 +1,10 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { computeLevelDb, createSine, findMaxDifference } from '@/engine/__tests__/engine-fixture';
 import { encodeWav } from '@/formats/wav/write-wav';
 
 import { createTemporaryDirectory } from '../../../test/create-test-package';
+import { computeLevelDb, createSine, findMaxDifference } from '../../../test/signals';
 import { createNodeFileSystem } from '../../node-file-system';
 import { createTrackDecoder } from '../../wasm/track-decoder';
 import { openMedia } from '../open-media';
