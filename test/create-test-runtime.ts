@@ -33,9 +33,27 @@ interface TestRuntimeOptions {
   serverOrigin?: string;
 }
 
-/** Lets pending promises settle without running a timer. */
+const idleCallbacks: (() => void)[] = [];
+
+function runIdleCallbacks(): void {
+  idleCallbacks.splice(0).forEach((callback) => callback());
+}
+
+// A phone has idle callbacks, which run while its timers are stopped. Without them, a work that uses up a time
+// slice while it opens, as on a busy machine, would wait for a timer that `renderOutput` never runs.
+Object.assign(globalThis, {
+  requestIdleCallback(callback: () => void) {
+    idleCallbacks.push(callback);
+    setTimeout(runIdleCallbacks, 0);
+  },
+});
+
+/** Lets pending promises and idle callbacks settle without running a timer. */
 export async function flushPromises(): Promise<void> {
-  for (let count = 0; count < 50; count++) await Promise.resolve();
+  for (let count = 0; count < 50; count++) {
+    runIdleCallbacks();
+    await Promise.resolve();
+  }
 }
 
 /** The whole app without its screens: the real controllers, engine and SQLite on fake services. */
