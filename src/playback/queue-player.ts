@@ -166,11 +166,14 @@ export function createQueuePlayer(dependencies: QueuePlayerDependencies): QueueP
     reload,
     changeOrder,
     removeEntries(shouldRemove) {
-      const { queue, isPlaying } = store.getState();
+      const { queue, repeatMode, isPlaying } = store.getState();
       const remaining = removeEntries(queue, shouldRemove);
       if (remaining.currentId === queue.currentId) return changeOrder({ queue: remaining });
       const hasSuccessor = !queue.entries.slice(getCurrentIndex(queue)).every(shouldRemove);
-      startEntry(remaining, { startMs: 0, isPlaying: isPlaying && hasSuccessor });
+      if (hasSuccessor) return startEntry(remaining, { startMs: 0, isPlaying });
+      const wrapped = getAdjacentEntry(remaining, 1, repeatMode);
+      if (wrapped) startEntry({ ...remaining, currentId: wrapped.id }, { startMs: 0, isPlaying });
+      else startEntry(remaining, { startMs: 0, isPlaying: false });
     },
     play() {
       const { work, isPlaying, itemId } = store.getState();

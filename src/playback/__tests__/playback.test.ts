@@ -105,6 +105,15 @@ describe('deleting the playing work', () => {
     expect(await listAudibleTitles(app)).toEqual(['B']);
   });
 
+  it('wraps around if it was the last of a repeating queue', async () => {
+    const { app, playback, workIds } = await createToneLibrary();
+    playback.playWorks(workIds, 2);
+    playback.cycleRepeatMode();
+    await app.renderOutput(500);
+    app.library.deleteWork(workIds[2]);
+    expect(await listAudibleTitles(app)).toEqual(['A']);
+  });
+
   it('empties the player if it was the only one', async () => {
     const { app, playback, workIds } = await createToneLibrary();
     playback.playWorks([workIds[0]], 0);
