@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -55,16 +55,18 @@ export function Dock({ hasNavigationBar, onOpenPlayer }: DockProps): ReactElemen
 
 interface DockLayoutProps {
   hasNavigationBar: boolean;
+  /** For a screen that was opened from Now Playing, to which the mini player then returns. */
+  isAbovePlayer?: boolean;
   children: ReactNode;
 }
 
 /** Floats the dock over a screen, and tells the screen how much it covers. */
-export function DockLayout({ hasNavigationBar, children }: DockLayoutProps): ReactElement {
-  const router = useRouter();
+export function DockLayout({ hasNavigationBar, isAbovePlayer, children }: DockLayoutProps): ReactElement {
+  const openPlayer = (): void => (isAbovePlayer ? router.dismissTo('/player') : router.navigate('/player'));
   return (
     <View style={styles.screen}>
       <DockHeightContext value={useDockHeight(hasNavigationBar)}>{children}</DockHeightContext>
-      <Dock hasNavigationBar={hasNavigationBar} onOpenPlayer={() => router.navigate('/player')} />
+      <Dock hasNavigationBar={hasNavigationBar} onOpenPlayer={openPlayer} />
     </View>
   );
 }

@@ -23,7 +23,7 @@ import { SheetHost } from '../ui/sheet-host';
 import { DockLayout, useDockHeight } from './dock-layout';
 
 /** The first segments of the routes, besides the tabs, that show the mini player. */
-const MINI_PLAYER_SEGMENTS = ['list', 'playlist', 'storage'];
+const MINI_PLAYER_SEGMENTS = ['list', 'playlist', 'storage', 'delivery-check'];
 
 function renderScreen({
   route,
@@ -33,7 +33,11 @@ function renderScreen({
   children: ReactElement;
 }): ReactElement {
   if (!MINI_PLAYER_SEGMENTS.includes(route.name.split('/')[0])) return children;
-  return <DockLayout hasNavigationBar={false}>{children}</DockLayout>;
+  return (
+    <DockLayout hasNavigationBar={false} isAbovePlayer={route.name === 'delivery-check'}>
+      {children}
+    </DockLayout>
+  );
 }
 
 /** Notices appear above whatever floats over the current screen. */

@@ -26,8 +26,10 @@ export function ProblemBanner({ work }: { work: Work }): ReactElement | null {
   const isDownloadHelpful = !isError || errorCode === 'rangeUnsupported';
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colors.surfaceContainerHigh }]}>
-      <Icon name={isError ? 'error' : 'offline'} color={isError ? colors.error : colors.warning} />
-      <Text style={styles.text}>{problem.text}</Text>
+      <View style={styles.message}>
+        <Icon name={isError ? 'error' : 'offline'} color={isError ? colors.error : colors.warning} />
+        <Text style={styles.text}>{problem.text}</Text>
+      </View>
       {isDownloadHelpful ? (
         <Button
           label={t('player.download')}
@@ -44,14 +46,23 @@ export function ProblemBanner({ work }: { work: Work }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  // The button moves to its own line when it would squeeze the message.
   banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    marginBottom: SPACING.sm,
+    paddingStart: SPACING.lg,
+    borderRadius: RADII.card,
+  },
+  message: {
+    flexGrow: 1,
+    flexBasis: 220,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    marginBottom: SPACING.sm,
     paddingVertical: SPACING.sm,
-    paddingStart: SPACING.lg,
-    borderRadius: RADII.card,
   },
   text: { flex: 1 },
 });
