@@ -1,5 +1,5 @@
 import { flushPromises } from '../../../test/create-test-runtime';
-import { measureAmplitude } from '../../../test/signals';
+import { createSine, measureAmplitude } from '../../../test/signals';
 import { createToneLibrary, getCurrentTitle, listAudibleTitles, removeWorkFile } from './playback-fixture';
 
 describe('the queue', () => {
@@ -141,5 +141,27 @@ describe('the level', () => {
     await app.renderOutput(300);
     // A stereo 1 kHz sine's loudness in LUFS equals its peak level in dBFS.
     expect(20 * Math.log10(measureAmplitude(await app.renderOutput(100), 1000))).toBeCloseTo(-14, 1);
+  });
+});
+
+describe('a work that is prepared as the next', () => {
+  it('is passed over once it is deleted', async () => {
+    const { app, playback, workIds } = await createToneLibrary();
+    playback.playWorks(workIds, 0);
+    await app.renderOutput(1900);
+    app.library.deleteWork(workIds[1]);
+    await app.renderOutput(200);
+    expect(await listAudibleTitles(app)).toEqual(['C']);
+  });
+
+  it('plays with a channel order that was changed meanwhile', async () => {
+    const { app, playback, workIds } = await createToneLibrary();
+    const channels = [createSine(1000, 96_000), createSine(2000, 96_000)];
+    const workId = await app.importWav('Swapped', channels);
+    playback.playWorks([workIds[0], workId], 0);
+    await app.renderOutput(1900);
+    app.importer.setChannelLabels(workId, ['R', 'L']);
+    await app.renderOutput(400);
+    expect(measureAmplitude(await app.renderOutput(100), 2000)).toBeCloseTo(0.5, 2);
   });
 });
