@@ -21,7 +21,7 @@ export type DetectionFailure = 'tooNoisy' | 'noClick';
 
 export type RoundTrip = { type: 'found'; delayMs: number } | { type: 'failed'; failure: DetectionFailure };
 
-function decimate(samples: Float32Array): Float32Array {
+function decimateSamples(samples: Float32Array): Float32Array {
   const output = new Float32Array(Math.floor(samples.length / DECIMATION_FACTOR));
   for (let index = 0; index < output.length * DECIMATION_FACTOR; index += 1) {
     output[Math.floor(index / DECIMATION_FACTOR)] += samples[index] / DECIMATION_FACTOR;
@@ -29,7 +29,7 @@ function decimate(samples: Float32Array): Float32Array {
   return output;
 }
 
-function correlate(samples: Float32Array, template: Float32Array): Float32Array {
+function computeCorrelation(samples: Float32Array, template: Float32Array): Float32Array {
   const templateLength = template.length;
   const output = new Float32Array(Math.max(0, samples.length - templateLength + 1));
   for (let lag = 0; lag < output.length; lag += 1) {
@@ -51,8 +51,8 @@ function computeMedian(values: number[]): number {
 
 /** Finds `click` in `recording` with a matched filter. The polarity of the path does not matter. */
 export function detectClick(recording: Float32Array, click: Float32Array): ClickDetection {
-  const samples = decimate(recording);
-  const magnitudes = correlate(samples, decimate(click)).map(Math.abs);
+  const samples = decimateSamples(recording);
+  const magnitudes = computeCorrelation(samples, decimateSamples(click)).map(Math.abs);
   const peak = magnitudes.reduce((maximum, magnitude) => Math.max(maximum, magnitude), 0);
   const isFound = peak > MIN_PEAK_TO_RMS_RATIO * computeRms(magnitudes);
   const delayMs = (1000 * DECIMATION_FACTOR * magnitudes.indexOf(peak)) / PROBE_SAMPLE_RATE;

@@ -64,7 +64,7 @@ export function createLatency({ services, settings, output, playback }: LatencyD
     return clampedMs;
   }
 
-  async function measure(signal: AbortSignal): Promise<LatencyTest> {
+  async function measureLatency(signal: AbortSignal): Promise<LatencyTest> {
     const permission = await latencyProbe.requestPermission();
     throwIfCancelled(signal);
     if (permission !== 'granted') return { status: 'denied', canAskAgain: permission === 'denied' };
@@ -114,7 +114,7 @@ export function createLatency({ services, settings, output, playback }: LatencyD
       const { signal } = abortController;
       store.setState({ test: { status: 'running', clickResults: [] } });
       const outcome = previousTest
-        .then(() => measure(signal))
+        .then(() => measureLatency(signal))
         .catch((error: unknown): LatencyTest => ({ status: 'error', error: toAppError(error) }));
       previousTest = outcome;
       const test = await outcome;

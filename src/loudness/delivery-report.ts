@@ -1,13 +1,12 @@
 import type { TFunction } from 'i18next';
 
-import type { Formatters } from '@/i18n/formatters';
 import { prepareSharedFileUri } from '@/library/shared-files';
 import type { Work } from '@/library/work';
 import { writeFile, type FileSystem } from '@/services/file-system';
 import type { Sharing } from '@/services/sharing';
 
 import type { DeliverySummary, StandardSummary } from './delivery-summary';
-import { formatLevel } from './figures';
+import { formatLevel, type Wording } from './figures';
 
 const LINE_BREAKS = /[\r\n\v\f\u0085\u2028\u2029]+/g;
 
@@ -27,7 +26,7 @@ export function createDeliveryReport(
   work: Work,
   formatLabel: string,
   summary: DeliverySummary,
-  { t, formatters }: { t: TFunction; formatters: Formatters },
+  { t, formatters }: Wording,
 ): string {
   const { figures, highestPeak, silentSources } = summary;
   const paragraphs = [

@@ -1,7 +1,4 @@
-import type { TFunction } from 'i18next';
-
 import type { AudioSource } from '@/formats/audio-program';
-import type { Formatters } from '@/i18n/formatters';
 import type { AudioFormat } from '@/library/work';
 
 import {
@@ -11,7 +8,7 @@ import {
   type DeliveryQuantity,
   type DeliveryResult,
 } from './delivery-check';
-import { formatLevel, listFigures, type Figure } from './figures';
+import { formatLevel, listFigures, type Figure, type Wording } from './figures';
 import type { Measurement } from './measurement';
 
 /** Verdicts use the stored hundredths, so a figure that misses its limit must not be rounded onto it. */
@@ -45,11 +42,6 @@ interface DeliveryInput {
   measurement: Measurement;
   format: AudioFormat;
   sources: readonly AudioSource[];
-}
-
-interface Wording {
-  t: TFunction;
-  formatters: Formatters;
 }
 
 function formatQuantity(quantity: DeliveryQuantity, value: number | null, wording: Wording): string {

@@ -1,9 +1,16 @@
+import type { TFunction } from 'i18next';
+
 import type { Formatters } from '@/i18n/formatters';
 
 import { computePlrLu, type Measurement } from './measurement';
 
 /** These symbols are the same in every language. */
 export type LevelUnit = 'LUFS' | 'dBTP' | 'LU' | 'dB';
+
+export interface Wording {
+  t: TFunction;
+  formatters: Formatters;
+}
 
 export interface Figure {
   name: 'loudness' | 'truePeak' | 'peakToLoudness' | 'loudnessRange';

@@ -1,8 +1,4 @@
-import type { TFunction } from 'i18next';
-
-import type { Formatters } from '@/i18n/formatters';
-
-import { formatLevel } from './figures';
+import { formatLevel, type Wording } from './figures';
 import type { GainPlan } from './gain-plan';
 
 /** A smaller difference would be shown as 0.0. */
@@ -17,7 +13,7 @@ interface GainContext {
 export function listGainNotes(
   { loudnessGainDb, headroomTrimDb, reason, shortfallLu }: GainPlan,
   { targetLufs, isMeasured }: GainContext,
-  { t, formatters }: { t: TFunction; formatters: Formatters },
+  { t, formatters }: Wording,
 ): string[] {
   const target = formatLevel(formatters, targetLufs, 'LUFS', 0);
   const notes: string[] = [

@@ -59,11 +59,11 @@ export function createDownloads({
   function selectVariant(workId: string): VideoVariant | null {
     const variants = listVideoVariants(database, workId);
     const names = fileSystem.listDirectory(getDirectoryUri(workId));
-    const begunVariant = variants.find(({ id }) =>
+    const partialVariant = variants.find(({ id }) =>
       names.some((name) => name.startsWith(getVideoFileName(id))),
     );
     const cap = getSizeCap(settings.store.getState(), network.getType() === 'mobile');
-    return begunVariant ?? chooseVariant(variants, { cap, throughputKbps: null });
+    return partialVariant ?? chooseVariant(variants, { cap, throughputKbps: null });
   }
 
   async function runDownload(work: Work, signal: AbortSignal): Promise<void> {

@@ -9,7 +9,7 @@ export interface SegmentRun {
   endIndex: number;
 }
 
-/** Returns the segments to keep at hand while `index` plays: at least that one and the next. */
+/** Returns the segments to keep cached while `index` plays: at least that one and the next. */
 export function getReadAheadWindow(
   boundaries: readonly number[],
   segmentSeconds: number,

@@ -25,7 +25,7 @@ import type { ThroughputMeter } from './throughput-meter';
 
 /** A busy or failing server gets this many attempts in a row. An unreachable one is retried without end. */
 const MAX_SERVER_FAILURE_COUNT = 4;
-/** A slow link is only worth a message when fewer segments than this are at hand. */
+/** A slow link is only worth a message when fewer segments than this are cached. */
 const LOW_BUFFER_SEGMENT_COUNT = 3;
 
 export interface StreamInputDependencies {
@@ -96,7 +96,7 @@ export function openStreamInput(
   function handleFailure(error: AppError): void {
     failureCount++;
     if (!isRetryable(error, failureCount)) return status.setState({ obstacle: null, error });
-    // One drop is usually mended by the first retry, before the listener could read a message.
+    // One drop usually ends with the first retry, before the listener could read a message.
     if (error.code === 'offline' && (failureCount > 1 || network.getType() === 'none'))
       setObstacle('offline');
     cancelRetry = schedule(computeRetryDelayMs(failureCount), () => {

@@ -61,13 +61,13 @@ export function startPicturePlayback(options: PicturePlaybackOptions): PicturePl
     active = null;
   }
 
-  function fail(failure: PictureFailure): void {
+  function reportFailure(failure: PictureFailure): void {
     if (abortController.signal.aborted) return;
     stop();
     onState({ status: 'failed', failure });
   }
 
-  async function load(): Promise<void> {
+  async function loadPicture(): Promise<void> {
     const { signal } = abortController;
     onState({ status: 'fetching', progress: null });
     const uri = await resolveUri({
@@ -82,14 +82,14 @@ export function startPicturePlayback(options: PicturePlaybackOptions): PicturePl
     const sync = createPictureSync({ session, getMasterClock, getNowMs: () => performance.now() });
     active = { session, sync };
     session.subscribe((event) => {
-      if (event.type === 'error') fail(classifyPlayerError());
+      if (event.type === 'error') reportFailure(classifyPlayerError());
       else sync.handleEvent(event);
     });
     reposition();
     publishState();
   }
 
-  load().catch((error: unknown) => fail(classifyFetchError(toAppError(error))));
+  loadPicture().catch((error: unknown) => reportFailure(classifyFetchError(toAppError(error))));
 
   return {
     reposition,

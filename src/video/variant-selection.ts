@@ -38,14 +38,14 @@ export function createVariantSelection(dependencies: VariantSelectionDependencie
     getSizeCap(settings.store.getState(), services.network.getType() === 'mobile');
 
   /** Returns what the audio leaves of the link. An unmeasured link counts as 0. */
-  function getSpareThroughputKbps(work: Work): number {
+  function getAvailableThroughputKbps(work: Work): number {
     return Math.max(0, (streams.getThroughputKbps() ?? 0) - streams.getAudioBitrateKbps(work));
   }
 
   return {
     choose(work, variants, manualVariantId) {
       const isRemote = variants.some((variant) => streams.locateVariant(work, variant) === 'remote');
-      const throughputKbps = isRemote ? getSpareThroughputKbps(work) : null;
+      const throughputKbps = isRemote ? getAvailableThroughputKbps(work) : null;
       return chooseVariant(variants, { cap: getCap(), throughputKbps, manualVariantId });
     },
 
@@ -53,7 +53,7 @@ export function createVariantSelection(dependencies: VariantSelectionDependencie
       // An embedded variant is fetched whole before it plays, so a switch would only cost data.
       const isStreamed = current.uri !== null && streams.locateVariant(work, current) === 'remote';
       if (!isStreamed || getCap() !== 'auto' || streams.getThroughputKbps() === null) return current;
-      return adaptVariant(variants, { current, elapsedMs, throughputKbps: getSpareThroughputKbps(work) });
+      return adaptVariant(variants, { current, elapsedMs, throughputKbps: getAvailableThroughputKbps(work) });
     },
   };
 }

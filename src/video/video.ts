@@ -94,14 +94,14 @@ export function createVideo(dependencies: VideoDependencies): Video {
     return { positionMs: playback.getPositionMs(), latencyMs, isRunning: false, isPlaying };
   }
 
-  function unload(): void {
+  function unloadVariant(): void {
     picturePlayback?.stop();
     picturePlayback = null;
     store.setState({ variant: null, picture: { status: 'idle' } });
   }
 
-  function load(work: Work, variant: VideoVariant): void {
-    unload();
+  function loadVariant(work: Work, variant: VideoVariant): void {
+    unloadVariant();
     store.setState({ variant });
     // A size that was chosen before the link was measured may be replaced at once.
     loadedAtMs = streams.getThroughputKbps() === null ? -Infinity : performance.now();
@@ -126,7 +126,7 @@ export function createVideo(dependencies: VideoDependencies): Video {
     const { variants, manualVariantId, variant, picture } = store.getState();
     const chosen = selection.choose(work, variants, manualVariantId);
     if (!chosen) store.setState({ picture: { status: 'failed', failure: 'notIncluded' } });
-    else if (chosen.id !== variant?.id || picture.status === 'failed') load(work, chosen);
+    else if (chosen.id !== variant?.id || picture.status === 'failed') loadVariant(work, chosen);
   }
 
   function adaptToThroughput(): void {
@@ -134,11 +134,11 @@ export function createVideo(dependencies: VideoDependencies): Video {
     const { variants, manualVariantId, variant } = store.getState();
     if (!work || !variant || manualVariantId !== null || !device.isInForeground()) return;
     const adapted = selection.adapt(work, variants, variant, performance.now() - loadedAtMs);
-    if (adapted.id !== variant.id) load(work, adapted);
+    if (adapted.id !== variant.id) loadVariant(work, adapted);
   }
 
   function resetForWork(work: Work | null): void {
-    unload();
+    unloadVariant();
     store.setState({
       variants: work ? listPlayableVariants(streams, work) : [],
       manualVariantId: null,
@@ -160,7 +160,7 @@ export function createVideo(dependencies: VideoDependencies): Video {
     store.setState({ activeView });
     // A scrubber that is unmounted in mid-drag never reports the release.
     scrubTo(null);
-    if (views.length === 0) unloadTimer = setTimeout(unload, UNLOAD_DELAY_MS);
+    if (views.length === 0) unloadTimer = setTimeout(unloadVariant, UNLOAD_DELAY_MS);
     else if (!picturePlayback) applySizeRule();
   }
 

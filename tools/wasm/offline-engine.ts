@@ -24,10 +24,10 @@ export function createOfflineEngine(readFile: ReadFile): OfflineEngine {
   const instance = instantiateEngine(loadEngineModule(), readFile);
   let renderedFrameCount = 0;
   const getTimeMs = (): number => (renderedFrameCount * 1000) / OUTPUT_SAMPLE_RATE;
-  const player = createWasmPlayer(instance, { getTimeMs, onCommand: () => queueMicrotask(settle) });
+  const player = createWasmPlayer(instance, { getTimeMs, onCommand: () => queueMicrotask(runPendingWork) });
 
   /** Decodes and delivers events until neither leads to more of the other. */
-  function settle(): void {
+  function runPendingWork(): void {
     do {
       while (player.stepDecoder());
     } while (player.dispatchEvents());
@@ -36,12 +36,12 @@ export function createOfflineEngine(readFile: ReadFile): OfflineEngine {
   function render(frameCount: number): StereoSamples {
     const left = new Float32Array(frameCount);
     const right = new Float32Array(frameCount);
-    settle();
+    runPendingWork();
     for (let start = 0; start < frameCount; start += CALLBACK_FRAME_COUNT) {
       const end = Math.min(start + CALLBACK_FRAME_COUNT, frameCount);
       renderedFrameCount += end - start;
       player.render({ left: left.subarray(start, end), right: right.subarray(start, end) }, getTimeMs());
-      settle();
+      runPendingWork();
     }
     return { left, right };
   }

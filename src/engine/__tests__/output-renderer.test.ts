@@ -1,4 +1,4 @@
-import { setImmediate as settle } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 import { attachOutput } from '../output-renderer';
 import { shareOutput } from '../shared-output';
@@ -8,7 +8,7 @@ function createOutputFixture() {
   const output = { isRunning: false, canStart: true, reportIdle: () => {} };
   const holdOutput = shareOutput({
     async resume() {
-      await settle();
+      await yieldToEventLoop();
       if (!output.canStart) throw new Error('the audio session is in use');
       output.isRunning = true;
     },
@@ -22,7 +22,7 @@ function createOutputFixture() {
   });
   async function run(...actions: (() => void)[]) {
     actions.forEach((action) => action());
-    for (let turn = 0; turn < 5; turn++) await settle();
+    for (let turn = 0; turn < 5; turn++) await yieldToEventLoop();
     return output.isRunning;
   }
   return { output, renderer, holdOutput, run };
