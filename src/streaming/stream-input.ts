@@ -23,7 +23,10 @@ import type { SegmentCache } from './segment-cache';
 import { computeAudioBitrateKbps, getRemotePackage } from './streamed-package';
 import type { ThroughputMeter } from './throughput-meter';
 
-/** A busy or failing server gets this many attempts in a row. An unreachable one is retried without end. */
+/**
+ * A busy or failing server gets this many attempts in a row, and more while cached audio is left to play. An
+ * unreachable one is retried without end.
+ */
 const MAX_SERVER_FAILURE_COUNT = 4;
 /** A slow link is only worth a message when fewer segments than this are cached. */
 const LOW_BUFFER_SEGMENT_COUNT = 3;
@@ -36,10 +39,9 @@ export interface StreamInputDependencies {
   segmentCache: SegmentCache;
 }
 
-function isRetryable({ code, details }: AppError, failureCount: number): boolean {
+function hasTemporaryStatus({ details }: AppError): boolean {
   const status = Number(details.status);
-  const isTemporaryStatus = status >= 500 || status === 408 || status === 429;
-  return code === 'offline' || (isTemporaryStatus && failureCount < MAX_SERVER_FAILURE_COUNT);
+  return status >= 500 || status === 408 || status === 429;
 }
 
 /** Keeps the segments ahead of the decoder in the cache, with one ranged GET at a time. */
@@ -95,7 +97,10 @@ export function openStreamInput(
 
   function handleFailure(error: AppError): void {
     failureCount++;
-    if (!isRetryable(error, failureCount)) return status.setState({ obstacle: null, error });
+    const hasAttemptsLeft =
+      failureCount < MAX_SERVER_FAILURE_COUNT || segmentCache.has(work.id, readAhead.startIndex);
+    const isRetryable = error.code === 'offline' || (hasTemporaryStatus(error) && hasAttemptsLeft);
+    if (!isRetryable) return status.setState({ obstacle: null, error });
     // One drop usually ends with the first retry, before the listener could read a message.
     if (error.code === 'offline' && (failureCount > 1 || network.getType() === 'none'))
       setObstacle('offline');

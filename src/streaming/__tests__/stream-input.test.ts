@@ -116,6 +116,24 @@ it('recovers from a 500 that passes', async () => {
   expect(await receivesAudioOf(short)).toBe(true);
 });
 
+it('outlasts a long run of 503 responses while it has audio to play', async () => {
+  await openStream(long);
+  requestChunk(0);
+  await waitUntil(() => getChunk(59));
+  app.http.setFaults({ status: 503 });
+  requestChunk(40);
+  await waitUntil(() => {
+    advanceWithoutTimers(500);
+    return app.http.requests.length > 8 || getStatus().error;
+  });
+  app.http.setFaults({});
+  await waitUntil(() => {
+    advanceWithoutTimers(500);
+    return getChunk(60) || getStatus().error;
+  });
+  expect(getStatus().error).toBeNull();
+});
+
 it('ends a stall and retries on engine events alone', async () => {
   await openStream(short, { stallAfterByteCount: 20_000 });
   requestChunk(0);
