@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingEnd: SPACING.sm },
 });

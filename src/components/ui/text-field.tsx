@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '@/theme/theme-provider';
 import { RADII, SPACING } from '@/theme/tokens';
 
+import { useDirection } from './layout-direction';
 import { Text } from './text';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
@@ -14,6 +15,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
 
 export function TextField({ label, error, style, ...props }: TextFieldProps): ReactElement {
   const { colors, isDark } = useTheme();
+  // A TextInput does not follow the layout direction.
+  const textAlign = useDirection() === 'rtl' ? 'right' : 'left';
   const [isFocused, setIsFocused] = useState(false);
   const restingBorderColor = isFocused ? colors.primary : colors.surfaceContainerHighest;
   return (
@@ -33,6 +36,7 @@ export function TextField({ label, error, style, ...props }: TextFieldProps): Re
         style={[
           styles.input,
           {
+            textAlign,
             color: colors.onSurface,
             backgroundColor: colors.surfaceContainerHighest,
             borderColor: error ? colors.error : restingBorderColor,
