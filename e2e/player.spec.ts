@@ -9,6 +9,7 @@ import {
   playWork,
   restartApp,
 } from './support/app';
+import { CRASH_MESSAGE, crashScreen } from './support/crash';
 import { expect, test } from './support/test';
 
 const getControls = (page: Page) => page.getByTestId('player-controls');
@@ -91,4 +92,27 @@ test('the last work is in the mini player after a restart, paused', async ({ pag
     page.getByTestId('mini-player').getByRole('button', { name: 'Play', exact: true }),
   ).toBeVisible();
   expect(await getPositionMs(page)).toBeGreaterThanOrEqual(20_000);
+});
+
+test('a screen that crashes offers a retry, and the sound goes on', async ({
+  page,
+  allowedConsoleErrors,
+}) => {
+  allowedConsoleErrors.push(CRASH_MESSAGE);
+  await playWork(page, 'Glass Orbit');
+  const removeFault = await crashScreen(page);
+  await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  await expectPlaybackToAdvance(page);
+
+  await removeFault();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeHidden();
+});
+
+test('turning the phone keeps an open sheet', async ({ page }) => {
+  await playWork(page, 'Glass Orbit');
+  await page.getByRole('button', { name: 'Queue', exact: true }).click();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect.poll(async () => (await getControls(page).boundingBox())?.x).toBeGreaterThan(400);
+  await expect(page.getByRole('dialog', { name: 'Queue' })).toBeVisible();
 });

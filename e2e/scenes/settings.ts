@@ -1,4 +1,5 @@
 import { navigate } from '../support/app';
+import { CRASH_MESSAGE, crashScreen } from '../support/crash';
 import type { Scene } from '../support/scene';
 
 export const scenes: Scene[] = [
@@ -13,4 +14,5 @@ export const scenes: Scene[] = [
   },
   { name: 'about', library: 'empty', arrange: (page) => navigate(page, '/about') },
   { name: 'licences', library: 'empty', arrange: (page) => navigate(page, '/licences') },
+  { name: 'crash', library: 'empty', allowedConsoleErrors: [CRASH_MESSAGE], arrange: crashScreen },
 ];
