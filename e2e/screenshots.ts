@@ -1,11 +1,15 @@
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
-
 import type { Page } from '@playwright/test';
 
+import { scenes as importScenes } from './scenes/import';
+import { scenes as libraryScenes } from './scenes/library';
+import { scenes as loudnessScenes } from './scenes/loudness';
+import { scenes as monitorScenes } from './scenes/monitor';
+import { scenes as playerScenes } from './scenes/player';
+import { scenes as settingsScenes } from './scenes/settings';
+import { scenes as streamingScenes } from './scenes/streaming';
+import { scenes as videoScenes } from './scenes/video';
 import { openApp } from './support/app';
 import { scaleText } from './support/scale-text';
-import type { Scene } from './support/scene';
 import { test } from './support/test';
 
 const PORTRAIT_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
@@ -39,7 +43,16 @@ const VARIANTS = [
 
 /** Lets springs come to rest and images decode. */
 const SETTLE_MS = 1200;
-const SCENES_DIRECTORY = path.join(__dirname, 'scenes');
+const SCENES = [
+  importScenes,
+  libraryScenes,
+  loudnessScenes,
+  monitorScenes,
+  playerScenes,
+  settingsScenes,
+  streamingScenes,
+  videoScenes,
+].flat();
 const requestedNames = process.env.VARIANTS?.split(',');
 
 async function captureVariants(page: Page, sceneName: string): Promise<void> {
@@ -66,14 +79,11 @@ async function captureVariants(page: Page, sceneName: string): Promise<void> {
 
 test.use({ deviceScaleFactor: Number(process.env.PIXEL_RATIO ?? 1) });
 
-for (const fileName of readdirSync(SCENES_DIRECTORY)) {
-  const { scenes }: { scenes: Scene[] } = require(path.join(SCENES_DIRECTORY, fileName));
-  for (const scene of scenes) {
-    test(scene.name, async ({ page, allowedConsoleErrors }) => {
-      allowedConsoleErrors.push(...(scene.allowedConsoleErrors ?? []));
-      await openApp(page, scene.library);
-      await scene.arrange(page);
-      await captureVariants(page, scene.name);
-    });
-  }
+for (const scene of SCENES) {
+  test(scene.name, async ({ page, allowedConsoleErrors }) => {
+    allowedConsoleErrors.push(...(scene.allowedConsoleErrors ?? []));
+    await openApp(page, scene.library);
+    await scene.arrange(page);
+    await captureVariants(page, scene.name);
+  });
 }

@@ -3,6 +3,7 @@ import { test as base, expect } from '@playwright/test';
 /** Every test fails on a console error, an uncaught error, or a request to a host other than the preview's. */
 export const test = base.extend<{ allowedConsoleErrors: RegExp[] }>({
   /** Push a pattern for an error that the test causes on purpose, such as Chromium's line for a refused request. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern
   allowedConsoleErrors: async ({}, provide) => provide([]),
 
   page: async ({ page, baseURL, allowedConsoleErrors }, provide) => {

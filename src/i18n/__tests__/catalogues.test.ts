@@ -1,3 +1,4 @@
+import { loadCatalogue } from '../catalogues';
 import { LANGUAGES, type Language } from '../languages';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
@@ -9,7 +10,7 @@ function flattenCatalogue(node: object, prefix = ''): [string, string][] {
 }
 
 function readTexts(language: Language): Map<string, string> {
-  return new Map(flattenCatalogue(require(`../locales/${language}.json`)));
+  return new Map(flattenCatalogue(loadCatalogue(language)));
 }
 
 const english = readTexts('en');
