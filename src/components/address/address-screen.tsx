@@ -77,6 +77,6 @@ export function AddressScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  address: { writingDirection: 'ltr' },
+  address: { writingDirection: 'ltr', textAlign: 'left' },
   actions: { gap: SPACING.sm },
 });

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AnalysisStatus } from '@/components/info/analysis-status';
@@ -54,6 +55,7 @@ function WorkDeliveryCheck({ work }: { work: Work }): ReactElement {
       <MediaHeader
         artwork={<WorkArtwork work={work} style={ROW_ARTWORK_STYLE} />}
         title={work.title}
+        style={styles.header}
         detail={joinFacts(
           getArtistLabel(work),
           getFormatLabel(work),
@@ -82,3 +84,5 @@ export function DeliveryCheckScreen(): ReactElement {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ header: { padding: 0 } });

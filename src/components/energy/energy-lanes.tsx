@@ -25,7 +25,7 @@ const BAR_WIDTH = 1.75;
 const MAX_BAR_HEIGHT = LANE_HEIGHT / 2 - BAR_WIDTH;
 /** A line of no length is not drawn, and silence should leave a dotted axis. */
 const MIN_BAR_HEIGHT = 0.05;
-const UNPLAYED_OPACITY = 0.32;
+const UNPLAYED_OPACITY = 0.4;
 const VERTICAL_LANE_COLORS = { light: '#6750A4', dark: '#CFBCFF' } as const;
 
 function listBarEnds(energy: Measurement['energy'] | undefined, laneIndex: number, width: number): SkPoint[] {

@@ -56,7 +56,7 @@ export function BannerDetails({ work }: { work: Work }): ReactElement {
   const time = formatDuration(Math.max(0, work.durationMs - positionMs));
   return (
     <View style={styles.details}>
-      <Text variant="meta" numberOfLines={1} style={[styles.overline, isLeftToRight && styles.tracked]}>
+      <Text variant="meta" numberOfLines={2} style={[styles.overline, isLeftToRight && styles.tracked]}>
         {joinFacts(getStatusLabel(), getFormatLabel(work))}
       </Text>
       <Text variant="headline" numberOfLines={2}>

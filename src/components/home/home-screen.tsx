@@ -59,7 +59,7 @@ function LibraryHome(): ReactElement {
     <>
       {isFocused && isOverArtwork && <StatusBar barStyle="light-content" />}
       <HomeHeader isOverArtwork={isOverArtwork} searchText={searchText} onSearch={setSearchText} />
-      <View aria-hidden={isSearching} style={styles.fill}>
+      <View aria-hidden={isSearching} collapsable={false} style={styles.fill}>
         <HomeRows onScrolledChange={setIsScrolled} />
       </View>
       {isSearching && (

@@ -15,6 +15,8 @@ import { RADII, SPACING } from '@/theme/tokens';
 /** A quick import ends before the card appears. */
 const ENTERING = FadeIn.delay(150);
 const MAX_CARD_WIDTH = 480;
+/** Leaves the buttons of a screen's header uncovered. */
+const HEADER_CLEARANCE = 64;
 
 /** Copying takes the first half of a file's share, and reading most of the rest. */
 function getOverallFraction({ fileIndex, fileCount, step, fraction }: ImportProgress): number {
@@ -22,7 +24,7 @@ function getOverallFraction({ fileIndex, fileCount, step, fraction }: ImportProg
   return (fileIndex + fileFraction) / fileCount;
 }
 
-/** Floats over the top of any screen, which stays usable during a long import. */
+/** Floats below the header of any screen, which stays usable during a long import. */
 export function ImportProgressCard({
   progress,
   onCancel,
@@ -42,7 +44,7 @@ export function ImportProgressCard({
         })
       : t('import.importing');
   return (
-    <View style={[styles.overlay, { top: insets.top + SPACING.sm }]}>
+    <View style={[styles.overlay, { top: insets.top + HEADER_CLEARANCE }]}>
       <Animated.View
         entering={ENTERING}
         style={[styles.card, { backgroundColor: colors.surfaceContainerHighest }]}

@@ -9,8 +9,8 @@ import { useFormatters } from '@/i18n/use-formatters';
 import { formatLevelNumber, type Figure } from '@/loudness/figures';
 import { RADII, SPACING } from '@/theme/tokens';
 
-/** Up to this scale, a figure and its unit share one line of a half-width tile. */
-const MAX_READING_FONT_SCALE = 1.3;
+/** A figure is large already, and above this scale its unit leaves the line. */
+const MAX_READING_FONT_SCALE = 1.2;
 
 export function FigureTiles({ figures }: { figures: readonly Figure[] }): ReactElement {
   const { t } = useTranslation();

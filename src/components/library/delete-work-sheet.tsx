@@ -5,6 +5,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import type { Work } from '@/library/work';
 import { useRuntime } from '@/runtime/runtime-context';
 
+import { truncateName } from './truncate-name';
 import { useRunAction } from './use-run-action';
 
 export function DeleteWorkSheet({ work, onClose }: { work: Work; onClose(): void }): ReactElement {
@@ -15,7 +16,7 @@ export function DeleteWorkSheet({ work, onClose }: { work: Work; onClose(): void
     <ConfirmSheet
       isOpen
       isDestructive
-      title={t('library.menu.deleteTitle', { title: work.title })}
+      title={t('library.menu.deleteTitle', { title: truncateName(work.title) })}
       message={t('library.menu.deleteMessage')}
       confirmLabel={t('common.delete')}
       onConfirm={() => runAction(() => library.deleteWork(work.id))}

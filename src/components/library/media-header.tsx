@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/theme/tokens';
@@ -8,12 +8,13 @@ interface MediaHeaderProps {
   artwork: ReactNode;
   title: string;
   detail: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Shows the work or playlist that a menu or a screen acts on. */
-export function MediaHeader({ artwork, title, detail }: MediaHeaderProps): ReactElement {
+export function MediaHeader({ artwork, title, detail, style }: MediaHeaderProps): ReactElement {
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, style]}>
       {artwork}
       <View style={styles.texts}>
         <Text role="heading" variant="title" numberOfLines={3}>

@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   tile: { flexDirection: 'row', alignItems: 'center', marginBottom: SPACING.sm, borderRadius: RADII.card },
   target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: INSET },
   indicator: { paddingEnd: SPACING.sm },
-  texts: { flex: 1, gap: 1 },
+  texts: { flex: 1, gap: 1, paddingEnd: SPACING.xs },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { truncateName } from '@/components/library/truncate-name';
 import { useRunAction } from '@/components/library/use-run-action';
 import { Button } from '@/components/ui/button';
 import { SheetActions } from '@/components/ui/confirm-sheet';
@@ -28,7 +29,7 @@ export function ConflictSheet(): ReactElement | null {
   return (
     <Sheet
       isOpen
-      title={t('playlists.conflict.title', { name: existing.name })}
+      title={t('playlists.conflict.title', { name: truncateName(existing.name) })}
       message={t('playlists.conflict.message')}
       onClose={() => resolveConflict('cancel')}
     >

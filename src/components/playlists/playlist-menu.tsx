@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MediaHeader } from '@/components/library/media-header';
+import { truncateName } from '@/components/library/truncate-name';
 import { useRunAction } from '@/components/library/use-run-action';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Row } from '@/components/ui/row';
@@ -42,7 +43,7 @@ export function PlaylistMenu({ playlist, onDeleted, onClose }: PlaylistMenuProps
       <ConfirmSheet
         isOpen
         isDestructive
-        title={t('playlists.deleteTitle', { name: playlist.name })}
+        title={t('playlists.deleteTitle', { name: truncateName(playlist.name) })}
         message={t('playlists.deleteMessage')}
         confirmLabel={t('common.delete')}
         onConfirm={() => runAction(deletePlaylist)}

@@ -5,9 +5,10 @@ import { Button } from '@/components/ui/button';
 import { SheetActions } from '@/components/ui/confirm-sheet';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
-import { toAppError } from '@/errors/app-error';
+import { toAppError, type AppError } from '@/errors/app-error';
 import { describeError } from '@/i18n/describe-error';
 import type { Playlist } from '@/playlists/playlist';
+import type { NameProblem } from '@/playlists/playlist-name';
 import { useRuntime } from '@/runtime/runtime-context';
 
 interface PlaylistNameSheetProps {
@@ -24,7 +25,11 @@ function NameForm({ playlist, onSaved, onClose }: NameFormProps): ReactElement {
   const { t } = useTranslation();
   const { playlists } = useRuntime();
   const [name, setName] = useState(playlist?.name ?? '');
-  const [error, setError] = useState<string | null>(null);
+  const [problem, setProblem] = useState<NameProblem | AppError | null>(null);
+  const error =
+    typeof problem === 'string'
+      ? t(`playlists.nameProblems.${problem}`)
+      : problem && describeError(t, problem);
 
   function savePlaylist(): string {
     if (!playlist) return playlists.createPlaylist(name);
@@ -33,12 +38,12 @@ function NameForm({ playlist, onSaved, onClose }: NameFormProps): ReactElement {
   }
 
   function submitName(): void {
-    const problem = playlists.checkName(name, playlist?.id);
-    if (problem) return setError(t(`playlists.nameProblems.${problem}`));
+    const nameProblem = playlists.checkName(name, playlist?.id);
+    if (nameProblem) return setProblem(nameProblem);
     try {
       onSaved(savePlaylist());
     } catch (thrown) {
-      setError(describeError(t, toAppError(thrown)));
+      setProblem(toAppError(thrown));
     }
   }
 
@@ -55,7 +60,7 @@ function NameForm({ playlist, onSaved, onClose }: NameFormProps): ReactElement {
         onSubmitEditing={submitName}
         onChangeText={(text) => {
           setName(text);
-          setError(null);
+          setProblem(null);
         }}
       />
       <Button label={t('common.save')} onPress={submitName} />
