@@ -86,7 +86,7 @@ function Scrubber({
           <Text variant="meta" color="onSurfaceVariant" isTabular>
             {position}
           </Text>
-          <AnalysisCaption workId={work.id} />
+          {!measurement && <AnalysisCaption workId={work.id} />}
           <Text variant="meta" color="onSurfaceVariant" isTabular>
             {formatDuration(shownPositionMs - work.durationMs)}
           </Text>
