@@ -10,6 +10,7 @@ export function createWork(overrides: Partial<Work> = {}): Work {
     uri: 'Rain Above.wav',
     localPath: `works/${id}/audio.wav`,
     contentHash: `hash-${id}`,
+    declaredHash: null,
     byteCount: 1024,
     title: 'Rain Above',
     artist: 'Periphon Samples',

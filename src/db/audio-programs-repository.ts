@@ -1,4 +1,4 @@
-import { asc, eq } from 'drizzle-orm';
+import { and, asc, eq, sql } from 'drizzle-orm';
 
 import { AppError } from '@/errors/app-error';
 import {
@@ -7,13 +7,14 @@ import {
   type AudioSource,
   type Keyframe,
 } from '@/formats/audio-program';
+import { packKeyframes, unpackKeyframes } from '@/formats/keyframe-values';
 import type { AudioDescription, LayoutOrigin } from '@/formats/probed-media';
 import type { ChannelLabel } from '@/formats/speakers';
 import { createTimeSlicer } from '@/formats/time-slicer';
 
 import type { Database } from './database';
 import { audioPrograms, type DetectedLayout } from './tables/audio-programs';
-import { objectTracks, type KeyframeTuple } from './tables/object-tracks';
+import { objectTracks } from './tables/object-tracks';
 
 export interface ProgramDetails {
   channelLabels: ChannelLabel[];
@@ -23,25 +24,6 @@ export interface ProgramDetails {
 }
 
 type SourceRow = typeof objectTracks.$inferInsert;
-
-/** Keeps a statement far below SQLite's limit on bound parameters. */
-const ROWS_PER_INSERT = 100;
-
-function encodeKeyframe(keyframe: Keyframe): KeyframeTuple {
-  const { timeMs, azimuthDegrees, elevationDegrees, distanceMeters, gain, curve } = keyframe;
-  return [timeMs, azimuthDegrees, elevationDegrees, distanceMeters, gain, curve];
-}
-
-function decodeKeyframe(tuple: KeyframeTuple): Keyframe {
-  return {
-    timeMs: tuple[0],
-    azimuthDegrees: tuple[1],
-    elevationDegrees: tuple[2],
-    distanceMeters: tuple[3],
-    gain: tuple[4],
-    curve: tuple[5],
-  };
-}
 
 function createSourceRow(
   workId: string,
@@ -53,21 +35,12 @@ function createSourceRow(
     workId,
     sourceIndex,
     objectId: id,
-    keyframes: JSON.stringify(keyframes.map(encodeKeyframe)),
+    keyframes: new Uint8Array(packKeyframes(keyframes).buffer),
   };
 }
 
-function insertSourceRows(database: Database, rows: readonly SourceRow[]): void {
-  for (let index = 0; index < rows.length; index += ROWS_PER_INSERT) {
-    database
-      .insert(objectTracks)
-      .values(rows.slice(index, index + ROWS_PER_INSERT))
-      .run();
-  }
-}
-
 /**
- * Serialises the keyframes in time slices, and returns the function that inserts the program. Call that
+ * Builds the statements in time slices, and returns the function that inserts the program. Call that
  * within the transaction that inserts the work.
  */
 export async function prepareProgramInsert(
@@ -78,9 +51,14 @@ export async function prepareProgramInsert(
   const { sources, ...fields } = description.program;
   const { channelLabels, layoutOrigin, ignoredAdmParameters } = description;
   const yieldIfDue = createTimeSlicer();
-  const sourceRows: SourceRow[] = [];
-  for (const source of sources) {
-    sourceRows.push(createSourceRow(workId, source, sourceRows.length));
+  const sourceInserts: { run(): unknown }[] = [];
+  for (const [sourceIndex, source] of sources.entries()) {
+    sourceInserts.push(
+      database
+        .insert(objectTracks)
+        .values(createSourceRow(workId, source, sourceIndex))
+        .prepare(),
+    );
     await yieldIfDue();
   }
   return () => {
@@ -89,7 +67,7 @@ export async function prepareProgramInsert(
       .insert(audioPrograms)
       .values({ ...fields, workId, detectedLayout, ignoredAdmParameters })
       .run();
-    insertSourceRows(database, sourceRows);
+    for (const statement of sourceInserts) statement.run();
   };
 }
 
@@ -97,20 +75,37 @@ function selectProgramRow(database: Database, workId: string): typeof audioProgr
   return database.select().from(audioPrograms).where(eq(audioPrograms.workId, workId)).get();
 }
 
+/** Returns the function that reads the keyframes of one source. A whole master has megabytes of them. */
+function prepareSelectKeyframes(database: Database, workId: string): (sourceIndex: number) => Keyframe[] {
+  const statement = database
+    .select({ keyframes: objectTracks.keyframes })
+    .from(objectTracks)
+    .where(and(eq(objectTracks.workId, workId), eq(objectTracks.sourceIndex, sql.placeholder('sourceIndex'))))
+    .prepare();
+  return (sourceIndex) => {
+    // Raw values, because drizzle's sql.js driver decodes a blob as text where `Buffer` is missing.
+    const [row] = statement.values({ sourceIndex }) as [Uint8Array][];
+    if (!row) throw new AppError('fileMissing', `work ${workId} has no source ${sourceIndex}`);
+    // The copy has a buffer of its own, whatever view the driver returns.
+    return unpackKeyframes(new Float64Array(new Uint8Array(row[0]).buffer));
+  };
+}
+
 export async function loadAudioProgram(database: Database, workId: string): Promise<AudioProgram> {
   const row = selectProgramRow(database, workId);
   if (!row) throw new AppError('fileMissing', `work ${workId} has no audio program`);
   const yieldIfDue = createTimeSlicer();
+  const { sourceIndex, objectId, name, kind, trackIndex } = objectTracks;
   const sourceRows = database
-    .select()
+    .select({ index: sourceIndex, id: objectId, name, kind, trackIndex })
     .from(objectTracks)
     .where(eq(objectTracks.workId, workId))
-    .orderBy(asc(objectTracks.sourceIndex))
+    .orderBy(asc(sourceIndex))
     .all();
+  const selectKeyframes = prepareSelectKeyframes(database, workId);
   const sources: AudioSource[] = [];
-  for (const { objectId, name, kind, trackIndex, keyframes } of sourceRows) {
-    const tuples: KeyframeTuple[] = JSON.parse(keyframes);
-    sources.push({ id: objectId, name, kind, trackIndex, keyframes: tuples.map(decodeKeyframe) });
+  for (const { index, ...fields } of sourceRows) {
+    sources.push({ ...fields, keyframes: selectKeyframes(index) });
     await yieldIfDue();
   }
   const { encoding, sampleRate, frameCount, trackCount, hasDistanceAttenuation } = row;
@@ -138,8 +133,8 @@ export function updateChannelLabels(
   const userLabels = isUserChoice ? labels : null;
   database.update(audioPrograms).set({ userLabels }).where(eq(audioPrograms.workId, workId)).run();
   database.delete(objectTracks).where(eq(objectTracks.workId, workId)).run();
-  insertSourceRows(
-    database,
-    labels.map((label, index) => createSourceRow(workId, createChannelSource(label, index), index)),
+  const rows = labels.map((label, index) =>
+    createSourceRow(workId, createChannelSource(label, index), index),
   );
+  database.insert(objectTracks).values(rows).run();
 }

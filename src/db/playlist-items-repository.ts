@@ -32,13 +32,20 @@ export function selectPlaylistItem(database: Database, itemId: number): Playlist
   );
 }
 
-export function selectPlaylistItems(database: Database, playlistId: string): PlaylistFileItem[] {
-  return database
-    .select(fileItemColumns)
+/** Gives a package its declared hash, under which another phone has it in any form. */
+export function selectItemsForExport(database: Database, playlistId: string): PlaylistFileItem[] {
+  const select = database
+    .select({
+      ...fileItemColumns,
+      contentHash: sql`coalesce(${works.declaredHash}, ${playlistItems.contentHash})`,
+    })
     .from(playlistItems)
+    .leftJoin(works, eq(works.contentHash, playlistItems.contentHash))
     .where(eq(playlistItems.playlistId, playlistId))
-    .orderBy(playlistItems.position)
-    .all();
+    .orderBy(playlistItems.position);
+  return database
+    .values<[string, string, string, string | null]>(select)
+    .map((row) => ({ contentHash: row[0], title: row[1], artist: row[2], address: row[3] }));
 }
 
 export function selectPlaylistIdsByHash(database: Database, contentHash: string): string[] {
@@ -58,10 +65,12 @@ export function appendPlaylistItems(database: Database, playlistId: string, item
     .all();
   const rows = items.map(({ contentHash, title, artist, address }) => [contentHash, title, artist, address]);
   // One JSON parameter instead of six per item: SQLite allows 32,766 parameters in a statement.
+  // It is bound as UTF-8, because sql.js converts a long string character by character.
+  const json = new TextEncoder().encode(JSON.stringify(rows));
   database.run(sql`
     insert into ${playlistItems} (playlist_id, position, content_hash, title, artist, address)
     select ${playlistId}, ${(lastPosition ?? -1) + 1} + key, value ->> 0, value ->> 1, value ->> 2, value ->> 3
-    from json_each(${JSON.stringify(rows)})
+    from json_each(cast(${json} as text))
   `);
 }
 
@@ -99,6 +108,14 @@ export function movePlaylistItem(
         between(position, Math.min(from, to), Math.max(from, to)),
       ),
     )
+    .run();
+}
+
+export function updatePlaylistItemHashes(database: Database, oldHash: string, newHash: string): void {
+  database
+    .update(playlistItems)
+    .set({ contentHash: newHash })
+    .where(eq(playlistItems.contentHash, oldHash))
     .run();
 }
 

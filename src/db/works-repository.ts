@@ -43,6 +43,11 @@ export function selectWorkByHash(database: Database, contentHash: string): Work 
   return selectWorks(database, eq(works.contentHash, contentHash))[0] ?? null;
 }
 
+/** Returns the oldest work whose manifest declares `declaredHash`. */
+export function selectWorkByDeclaredHash(database: Database, declaredHash: string): Work | null {
+  return selectWorks(database, eq(works.declaredHash, declaredHash))[0] ?? null;
+}
+
 export function insertWork(database: Database, work: Work): void {
   database
     .insert(works)

@@ -1,4 +1,5 @@
-import type { AudioProgram, AudioSource, Curve, EngineEncoding, SampleFormat } from '@/formats/audio-program';
+import type { AudioProgram, AudioSource, EngineEncoding, SampleFormat } from '@/formats/audio-program';
+import { KEYFRAME_VALUE_COUNT, packKeyframes } from '@/formats/keyframe-values';
 import type { AudioInput } from '@/services/audio-input';
 
 import type { EngineInput } from './engine-binding';
@@ -17,10 +18,8 @@ const SAMPLE_FORMATS: Record<SampleFormat, number> = {
   ulaw: 8,
 };
 const SOURCE_KINDS: Record<AudioSource['kind'], number> = { speaker: 0, lfe: 1, object: 2 };
-const CURVES: Record<Curve, number> = { linear: 0, orbit: 1, hold: 2 };
 
 const SOURCE_VALUE_COUNT = 3;
-const KEYFRAME_VALUE_COUNT = 6;
 
 function serializeEncoding(encoding: EngineEncoding): number[] {
   if (encoding.type === 'segments') {
@@ -60,14 +59,8 @@ function serializeProgram(program: AudioProgram<EngineEncoding>): Float64Array<A
     values[index++] = SOURCE_KINDS[source.kind];
     values[index++] = source.trackIndex;
     values[index++] = source.keyframes.length;
-    for (const keyframe of source.keyframes) {
-      values[index++] = keyframe.timeMs;
-      values[index++] = keyframe.azimuthDegrees;
-      values[index++] = keyframe.elevationDegrees;
-      values[index++] = keyframe.distanceMeters;
-      values[index++] = keyframe.gain;
-      values[index++] = CURVES[keyframe.curve];
-    }
+    values.set(packKeyframes(source.keyframes), index);
+    index += source.keyframes.length * KEYFRAME_VALUE_COUNT;
   }
   return values;
 }

@@ -6,6 +6,9 @@ import { SPEAKER_DIRECTIONS, type ChannelLabel } from './speakers';
  */
 export type Curve = 'linear' | 'orbit' | 'hold';
 
+/** The index of a curve is its code in a package, in the database and in cpp/render/scene.hpp. */
+export const CURVES: readonly Curve[] = ['linear', 'orbit', 'hold'];
+
 export interface Keyframe {
   timeMs: number;
   azimuthDegrees: number;

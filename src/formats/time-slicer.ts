@@ -1,7 +1,10 @@
 import { throwIfCancelled } from '@/errors/app-error';
 
-/** Leaves room for one more unit of work under the 50 ms that the JS thread may be blocked. */
-const SLICE_DURATION_MS = 20;
+/**
+ * The last slice of one loop and the first slices of the next ones run in the same task, and together they
+ * must stay under the 50 ms that the JS thread may be blocked.
+ */
+const SLICE_DURATION_MS = 10;
 const IDLE_TIMEOUT_MS = 10;
 
 /** Timers stop while an Android app is in the background, but idle callbacks do not. Node has only timers. */

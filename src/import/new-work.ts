@@ -1,4 +1,5 @@
 import { getDurationMs } from '@/formats/audio-program';
+import type { ProbedPackage } from '@/formats/package/read-package';
 import type { ProbedMedia } from '@/formats/probed-media';
 import type { Work } from '@/library/work';
 
@@ -13,12 +14,17 @@ export function getTitleFromFileName(fileName: string): string {
 }
 
 /** `fileName` gives the title of a work without one. */
-export function createNewWork(media: ProbedMedia, location: WorkLocation, fileName: string): Work {
+export function createNewWork(
+  media: ProbedMedia | ProbedPackage,
+  location: WorkLocation,
+  fileName: string,
+): Work {
   const { title, artist, ...tags } = media.tags;
   return {
     ...tags,
     ...location,
     kind: media.kind,
+    declaredHash: 'declaredHash' in media ? media.declaredHash : null,
     title: title || getTitleFromFileName(fileName),
     artist: artist ?? '',
     durationMs: getDurationMs(media.program),

@@ -1,10 +1,11 @@
 import type { Database } from '@/db/database';
-import { deletePlaylistItemsByHash } from '@/db/playlist-items-repository';
+import { deletePlaylistItemsByHash, updatePlaylistItemHashes } from '@/db/playlist-items-repository';
 import { selectArtistGroups, selectWorkIds } from '@/db/work-lists-repository';
 import {
   deleteWorkRow,
   insertWork,
   prepareSelectWork,
+  selectWorkByDeclaredHash,
   selectWorkByHash,
   updateWorkRow,
   type WorkChanges,
@@ -50,6 +51,15 @@ export function createLibrary({ database, services: { fileSystem } }: LibraryDep
   const { emit, feed } = createChangeFeed<LibraryEvent>();
   const getWork = prepareSelectWork(database);
 
+  /** Gives a freed hash to another form of the package, which playlists from other phones then find. */
+  function reassignHash(contentHash: string): Work | null {
+    const otherForm = selectWorkByDeclaredHash(database, contentHash);
+    if (!otherForm) return null;
+    updatePlaylistItemHashes(database, otherForm.contentHash, contentHash);
+    updateWorkRow(database, otherForm, { contentHash });
+    return otherForm;
+  }
+
   return {
     ...feed,
     getWork,
@@ -80,11 +90,14 @@ export function createLibrary({ database, services: { fileSystem } }: LibraryDep
     deleteWork(workId) {
       const work = getWork(workId);
       if (!work) return;
-      database.transaction(() => {
-        deletePlaylistItemsByHash(database, work.contentHash);
+      const { contentHash } = work;
+      const otherForm = database.transaction(() => {
+        deletePlaylistItemsByHash(database, contentHash);
         deleteWorkRow(database, workId);
+        return reassignHash(contentHash);
       });
       emit({ type: 'deleted', workId });
+      if (otherForm) emit({ type: 'updated', workId: otherForm.id, changes: { contentHash } });
       removeWorkFiles(fileSystem, workId);
       removeSharedFiles(fileSystem);
     },

@@ -26,6 +26,8 @@ export interface Work {
   localPath: string | null;
   /** Identifies the same content on any phone. */
   contentHash: string;
+  /** The hash in a package's manifest. It differs from `contentHash` for a second form of the package. */
+  declaredHash: string | null;
   byteCount: number;
 
   title: string;

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Database } from '@/db/database';
-import { selectPlaylistItems } from '@/db/playlist-items-repository';
+import { selectItemsForExport } from '@/db/playlist-items-repository';
 import { selectPlaylists, updatePlaylistRow } from '@/db/playlists-repository';
 import { MIME_TYPES } from '@/formats/mime-types';
 import {
@@ -11,6 +11,7 @@ import {
   type PlaylistFile,
   type PlaylistFileItem,
 } from '@/formats/playlist/playlist-file';
+import { createTimeSlicer } from '@/formats/time-slicer';
 import { prepareSharedFileUri } from '@/library/shared-files';
 import { withReader, writeFile, type FileSystem } from '@/services/file-system';
 import type { Sharing } from '@/services/sharing';
@@ -91,7 +92,10 @@ export function createPlaylistFiles(dependencies: PlaylistFilesDependencies): Pl
     },
 
     async exportPlaylist({ id, name }) {
-      const bytes = encodePlaylistFile({ name, items: selectPlaylistItems(database, id) });
+      const yieldIfDue = createTimeSlicer();
+      const items = selectItemsForExport(database, id);
+      await yieldIfDue();
+      const bytes = encodePlaylistFile({ name, items });
       const uri = prepareSharedFileUri(fileSystem, name, PLAYLIST_EXTENSION);
       writeFile(fileSystem, uri, bytes);
       updatePlaylistRow(database, id, { fileHash: await fileSystem.hashFile(uri) });

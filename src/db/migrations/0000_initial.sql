@@ -26,7 +26,7 @@ CREATE TABLE `object_tracks` (
 	`name` text NOT NULL,
 	`kind` text NOT NULL,
 	`track_index` integer NOT NULL,
-	`keyframes` text NOT NULL,
+	`keyframes` blob NOT NULL,
 	PRIMARY KEY(`work_id`, `source_index`),
 	FOREIGN KEY (`work_id`) REFERENCES `works`(`id`) ON UPDATE no action ON DELETE cascade
 );
@@ -82,6 +82,7 @@ CREATE TABLE `works` (
 	`uri` text NOT NULL,
 	`local_path` text,
 	`content_hash` text NOT NULL,
+	`declared_hash` text,
 	`byte_count` integer NOT NULL,
 	`title` text NOT NULL,
 	`artist` text NOT NULL,

@@ -1,18 +1,9 @@
-import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-
-import type { Curve } from '@/formats/audio-program';
+import { customType, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { works } from './works';
 
-/** A keyframe without its field names, which would be most of the JSON. */
-export type KeyframeTuple = [
-  timeMs: number,
-  azimuthDegrees: number,
-  elevationDegrees: number,
-  distanceMeters: number,
-  gain: number,
-  curve: Curve,
-];
+/** drizzle's own `blob` column needs Node's `Buffer`, which Hermes lacks. */
+const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'blob' });
 
 /** One row per source of a work's program: an object, a speaker or an LFE channel. */
 export const objectTracks = sqliteTable(
@@ -26,8 +17,8 @@ export const objectTracks = sqliteTable(
     name: text('name').notNull(),
     kind: text('kind', { enum: ['speaker', 'lfe', 'object'] }).notNull(),
     trackIndex: integer('track_index').notNull(),
-    /** `KeyframeTuple[]` as JSON. The repository converts it, because it yields between rows. */
-    keyframes: text('keyframes').notNull(),
+    /** The little-endian doubles of `packKeyframes`. The repository converts them, and yields between rows. */
+    keyframes: bytes('keyframes').notNull(),
   },
   (table) => [primaryKey({ columns: [table.workId, table.sourceIndex] })],
 );

@@ -11,6 +11,7 @@ export const works = sqliteTable(
     uri: text('uri').notNull(),
     localPath: text('local_path'),
     contentHash: text('content_hash').notNull().unique(),
+    declaredHash: text('declared_hash'),
     byteCount: integer('byte_count').notNull(),
 
     title: text('title').notNull(),

@@ -1,6 +1,6 @@
 import { AppError } from '@/errors/app-error';
 
-import type { AudioSource, Curve, Keyframe } from '../audio-program';
+import { CURVES, type AudioSource, type Keyframe } from '../audio-program';
 import { createView } from '../bytes';
 import { createTimeSlicer } from '../time-slicer';
 import type { Manifest } from './manifest';
@@ -10,8 +10,6 @@ const KEYFRAME_BYTE_COUNT = 25;
 const MIN_SEGMENT_BYTE_COUNT = 8;
 const MAX_SEGMENT_BYTE_COUNT = 64 * 2 ** 20;
 const KEYFRAMES_PER_SLICE = 1024;
-/** The index of a curve is its code in the file. */
-const CURVES: readonly Curve[] = ['linear', 'orbit', 'hold'];
 
 export interface SegmentEntry {
   length: number;

@@ -41,6 +41,25 @@ it('stores the program so that it loads unchanged', async () => {
   expect(await loadAudioProgram(database, listWorks()[0].id)).toEqual((await probeBytes(bytes)).program);
 });
 
+it('loads keyframes without `Buffer`, which Hermes and browsers lack', async () => {
+  const { importBytes, listWorks, database } = await createImportFixture();
+  await importBytes('Mix.wav', buildWav({ channelCount: 2 }));
+  const nodeBuffer = Buffer;
+  Object.assign(globalThis, { Buffer: undefined });
+  const loading = loadAudioProgram(database, listWorks()[0].id);
+  const { sources } = await loading.finally(() => Object.assign(globalThis, { Buffer: nodeBuffer }));
+  expect(sources.map(({ keyframes }) => keyframes[0].azimuthDegrees)).toEqual([30, -30]);
+});
+
+it('rejects the load of a program whose work is deleted between two sources', async () => {
+  const { importBytes, listWorks, database, library } = await createImportFixture();
+  await importBytes('Mix.wav', buildWav({ channelCount: 2 }));
+  const [{ id }] = listWorks();
+  const loading = loadAudioProgram(database, id);
+  library.deleteWork(id);
+  await expect(loading).rejects.toMatchObject({ code: 'fileMissing' });
+});
+
 it("leaves the user's original as it is", async () => {
   const { importBytes, fileSystem } = await createImportFixture();
   await importBytes('mix.wav', buildWav());

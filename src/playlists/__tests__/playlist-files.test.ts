@@ -65,6 +65,45 @@ it('resolves on another phone, and keeps a missing work as unavailable', async (
   expect(listContents(otherPhone)).toEqual({ Evening: ['other-rain', null] });
 });
 
+it('keeps the non-ASCII text of an item', async () => {
+  const { playlists } = await createTestLibrary();
+  const playlistId = playlists.createPlaylist('Evening');
+  playlists.addWork(playlistId, createWork({ title: 'Été "雨" 🎧' }));
+  expect(playlists.getItem(playlists.listEntries(playlistId)[0].itemId).title).toBe('Été "雨" 🎧');
+});
+
+describe('the second form of a package', () => {
+  const firstForm = createWork({ id: 'first', contentHash: 'dd', declaredHash: 'dd' });
+  const secondForm = createWork({ id: 'second', contentHash: 'ee', declaredHash: 'dd' });
+
+  async function createPhoneWithBothForms() {
+    const phone = await createTestLibrary([firstForm, secondForm]);
+    phone.playlists.addWork(phone.playlists.createPlaylist('Evening'), secondForm);
+    return phone;
+  }
+
+  it('resolves on a phone that has only one form', async () => {
+    const { playlists, fileSystem, sharedFiles } = await createPhoneWithBothForms();
+    await playlists.exportPlaylist(playlists.listPlaylists()[0]);
+    const otherPhone = await createTestLibrary([firstForm]);
+    await importBytes(otherPhone, fileSystem.files.get(sharedFiles[0].uri));
+    expect(listContents(otherPhone)).toEqual({ Evening: ['first'] });
+  });
+
+  it('stays in its playlists when the first form is deleted', async () => {
+    const phone = await createPhoneWithBothForms();
+    phone.library.deleteWork('first');
+    expect(listContents(phone)).toEqual({ Evening: ['second'] });
+  });
+
+  it('is found by the declared hash when the first form is deleted', async () => {
+    const phone = await createPhoneWithBothForms();
+    phone.library.deleteWork('first');
+    await importBytes(phone, encodeFile('Morning', ['dd']));
+    expect(listContents(phone).Morning).toEqual(['second']);
+  });
+});
+
 it('resolves an unavailable item when its work is added', async () => {
   const phone = await createTestLibrary();
   await importBytes(phone, encodeFile('Evening', ['aa', 'bb']));
