@@ -1,4 +1,4 @@
-import { useIsFocused, useRouter } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +8,9 @@ import { useStore } from 'zustand';
 
 import { DisplayContentButton } from '@/components/output/display-content-button';
 import { HeadTrackingButton } from '@/components/output/head-tracking-button';
-import { Button } from '@/components/ui/button';
+import { NothingPlayingScreen } from '@/components/player/nothing-playing-screen';
 import { IconButton } from '@/components/ui/icon-button';
-import { Screen, useGoBack } from '@/components/ui/screen';
-import { StateMessage } from '@/components/ui/state-message';
+import { useGoBack } from '@/components/ui/screen';
 import { ROOM_COLORS } from '@/monitor/palette';
 import { useRuntime } from '@/runtime/runtime-context';
 import { DarkScheme } from '@/theme/theme-provider';
@@ -101,7 +100,6 @@ function FullScreenMonitor(): ReactElement {
 
 export function MonitorScreen(): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const hasWork = useStore(useRuntime().playback.store, (state) => state.work !== null);
   if (hasWork) {
     return (
@@ -110,13 +108,7 @@ export function MonitorScreen(): ReactElement {
       </DarkScheme>
     );
   }
-  return (
-    <Screen title={t('monitor.title')}>
-      <StateMessage icon="monitor" title={t('player.emptyTitle')} message={t('player.emptyMessage')}>
-        <Button label={t('player.goHome')} onPress={() => router.dismissTo('/')} />
-      </StateMessage>
-    </Screen>
-  );
+  return <NothingPlayingScreen title={t('monitor.title')} icon="monitor" />;
 }
 
 const styles = StyleSheet.create({

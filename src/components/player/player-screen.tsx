@@ -1,7 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -9,10 +8,9 @@ import type { Work } from '@/library/work';
 import { useTheme } from '@/theme/theme-provider';
 
 import { useWorkTint } from '../library/use-work-tint';
-import { Button } from '../ui/button';
-import { ScrollScreen, useGoBack } from '../ui/screen';
-import { StateMessage } from '../ui/state-message';
+import { useGoBack } from '../ui/screen';
 import { useSwipeDown } from '../ui/use-swipe-down';
+import { NothingPlayingScreen } from './nothing-playing-screen';
 import { PLAYER_TABS, PlayerHeader, type PlayerTab } from './player-header';
 import { PlayerLayout } from './player-layout';
 import { PlayerVisual } from './player-visual';
@@ -49,17 +47,8 @@ function NowPlaying({ work }: { work: Work }): ReactElement {
 }
 
 export function PlayerScreen(): ReactElement {
-  const { t } = useTranslation();
-  const router = useRouter();
   const work = usePlayback((state) => state.work);
-  if (work) return <NowPlaying work={work} />;
-  return (
-    <ScrollScreen title="">
-      <StateMessage icon="music" title={t('player.emptyTitle')} message={t('player.emptyMessage')}>
-        <Button label={t('player.goHome')} onPress={() => router.dismissTo('/')} />
-      </StateMessage>
-    </ScrollScreen>
-  );
+  return work ? <NowPlaying work={work} /> : <NothingPlayingScreen title="" icon="music" />;
 }
 
 const styles = StyleSheet.create({
