@@ -19,6 +19,8 @@ export default defineConfig({
   workers: 2,
   fullyParallel: true,
   forbidOnly: true,
+  // The tests play audio in real time, which a stalled CI machine can disturb. The report names each retry.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     baseURL: previewUrl ?? `http://127.0.0.1:${EXPORT_PORT}`,
