@@ -132,6 +132,16 @@ it('keeps the linked and the embedded form of a package apart, each with its own
   ).toEqual(addresses.sort());
 });
 
+it('records the same declared hash for both forms of a package', async () => {
+  const [linked, embedded] = [
+    await host.publish('linked.smxv', host.createVideoContent('linked')),
+    await host.publish('embedded.smxv', host.createVideoContent('embedded')),
+  ];
+  const firstForm = await app.streams.addAddress(linked.address);
+  const secondForm = await app.streams.addAddress(embedded.address);
+  expect(app.library.getWork(secondForm.id).declaredHash).toBe(firstForm.contentHash);
+});
+
 it('takes the file name as the title of a package without one', async () => {
   const { address } = await host.publish('rough-mix.smxd', createTestContent({ tags: EMPTY_TAGS }));
   expect((await app.streams.addAddress(address)).title).toBe('rough-mix');
