@@ -67,22 +67,21 @@ export function createTransport(
     return planEntryGain(dependencies, queue, entryId, item.work);
   }
 
-  function toRenderItem(item: LoadedItem): RenderItem {
+  function toRenderItem(item: LoadedItem, gain: GainPlan): RenderItem {
     return {
       id: item.id,
       input: item.input,
-      gain: planGain(item),
+      gain,
       isUnprocessed: isUnprocessed(item.work, settings.store.getState()),
     };
   }
 
-  function publishCurrentItem(item: LoadedItem): void {
+  function publishCurrentItem(item: LoadedItem, gainPlan: GainPlan): void {
     unsubscribeFromStatus?.();
     unsubscribeFromStatus = item.status.subscribe((inputStatus) =>
       inputStatus.error ? listener.onError(inputStatus.error) : store.setState({ inputStatus }),
     );
     const inputStatus = item.status.getState();
-    const gainPlan = planGain(item);
     store.setState({ program: item.input.program, itemId: item.id, gainPlan, inputStatus });
     if (inputStatus.error) listener.onError(inputStatus.error);
   }
@@ -101,7 +100,7 @@ export function createTransport(
     [current, next] = [next, current];
     startPositionMs = 0;
     listener.onAdvance(item.entryId, item.work);
-    publishCurrentItem(item);
+    publishCurrentItem(item, planGain(item));
   }
 
   function handleEvent(event: RendererEvent): void {
@@ -134,9 +133,10 @@ export function createTransport(
         work,
         onError: listener.onError,
         onLoad(item) {
-          renderer.load(toRenderItem(item), startPositionMs);
+          const gainPlan = planGain(item);
+          renderer.load(toRenderItem(item, gainPlan), startPositionMs);
           if (store.getState().isPlaying) renderer.play();
-          publishCurrentItem(item);
+          publishCurrentItem(item, gainPlan);
         },
       });
     },
@@ -150,7 +150,7 @@ export function createTransport(
       next.load({
         ...entry,
         itemId: ++lastItemId,
-        onLoad: (item) => renderer.setNext(toRenderItem(item)),
+        onLoad: (item) => renderer.setNext(toRenderItem(item, planGain(item))),
         // The request stays, so it is not repeated. The queue reports the error when it gets there.
         onError: () => renderer.setNext(null),
       });

@@ -5,6 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useAnalysisProgress, useMeasurement } from '@/components/info/use-measurement';
 import { LeftToRightView } from '@/components/ui/layout-direction';
+import { ADJUST_ACTIONS } from '@/components/ui/slider';
 import { Text } from '@/components/ui/text';
 import { useMeasuredWidth } from '@/components/ui/use-measured-width';
 import { useFormatters } from '@/i18n/use-formatters';
@@ -16,7 +17,6 @@ import { EnergyLanes, INITIALS_WIDTH, LaneInitials, LANES_HEIGHT } from './energ
 import { Playhead } from './playhead';
 import { useScrubbing, type ScrubHandlers } from './use-scrubbing';
 
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const MAX_ADJUSTMENT_MS = 10_000;
 
 interface EnergyScrubberProps extends ScrubHandlers {

@@ -7,7 +7,8 @@ import { MEDIA_COLORS, MIN_TOUCH_SIZE, RADII } from '@/theme/tokens';
 
 import { LeftToRightView } from './layout-direction';
 
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+/** The screen reader actions of any control with the `slider` role. */
+export const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** A screen reader crosses the whole range in at most this many adjustments. */
 const MAX_ADJUSTMENT_COUNT = 20;
 
